@@ -1,0 +1,5 @@
+export const MAX_CONTROLS = 2000;
+export const MAX_INTERFACE_BYTES = 2 * 1024 * 1024;
+export const MAX_DEVICES = 500;
+export const MAX_MESSAGE_BYTES = 4096;
+export const MAX_MESSAGES_PER_SECOND = 2000;

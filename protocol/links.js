@@ -1,0 +1,117 @@
+// An endpoint is `{ address, port, secure }`: where a host listens, and whether it speaks TLS.
+import * as z from "zod/mini";
+
+export const DEFAULT_PORT = 8080;
+export const SERVICE_TYPE = "omdc";
+
+export const PORT_RULE = "Must be a whole number from 1 to 65535";
+export const ADDRESS_RULE = "Must be an address like 192.168.1.20, or a name like desk.local";
+
+export const isPort = (port) => Number.isInteger(port) && port >= 1 && port <= 65535;
+
+export const isLoopback = (address) => /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/.test(address);
+
+/** A port as typed, or null. */
+export function parsePort(text) {
+  const digits = String(text).trim();
+  return /^\d+$/.test(digits) && isPort(Number(digits)) ? Number(digits) : null;
+}
+
+/**
+ * A host name or IP address as typed, or null. The URL parser is no use here: it reads the
+ * `002.000.000.010` of lighting consoles as octal, and completes `192.168.1` to another address.
+ */
+export function parseHostname(text) {
+  const name = text.trim().toLowerCase();
+  if (/^[\d.,]+$/.test(name)) {
+    // A decimal keypad has a comma in place of the dot in many languages.
+    const octets = name.split(/[.,]/);
+    const valid = octets.length === 4 && octets.every((n) => /^\d{1,3}$/.test(n) && n <= 255);
+    return valid ? octets.map(Number).join(".") : null;
+  }
+  const bare = name.replace(/\.$/, "");
+  const plausible = /^(\[[\da-f:.]+\]|[\w-]+(\.[\w-]+)*)$/.test(bare) && bare.length <= 253;
+  return plausible && z.url().safeParse(`http://${bare}`).success ? bare : null;
+}
+
+const URL_PARTS = /^(?:(https?):\/\/)?(\[[^\]]*\]|[^/:?#]*)(?::([^/?#]*))?([^?#]*)([?#].*)?$/i;
+
+function splitUrl(text) {
+  const [, scheme, host = "", port, path, tail] = URL_PARTS.exec(text.trim()) ?? [];
+  const secure = scheme?.toLowerCase() === "https";
+  const schemePort = scheme && (secure ? 443 : 80);
+  return {
+    scheme,
+    path,
+    tail,
+    secure,
+    address: parseHostname(host),
+    port: port === undefined ? schemePort : parsePort(port),
+  };
+}
+
+/** The `<id>` of a path `/<prefix>/<id>`, or undefined. */
+export function idInPath(prefix, path) {
+  const [, head, id] = /^\/([^/]+)\/([^/]+)\/?$/.exec(path) ?? [];
+  try {
+    return head === prefix ? decodeURIComponent(id) : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * An address as people type or paste it. Gives `{ address, port, secure, interfaceId }`, where
+ * `port` and `interfaceId` are undefined if the text has none, or `{ error }`.
+ */
+export function parseAddress(text) {
+  const { address, port, secure, path } = splitUrl(text);
+  if (!address) return { error: ADDRESS_RULE };
+  if (port === null) return { error: `Port: ${PORT_RULE.toLowerCase()}` };
+  return { address, port, secure, interfaceId: idInPath("i", path.replace(/^\/I\//, "/i/")) };
+}
+
+export function originOf({ address, port, secure }) {
+  const shownPort = port === (secure ? 443 : 80) ? "" : `:${port}`;
+  return `${secure ? "https" : "http"}://${address}${shownPort}`;
+}
+
+export const interfacePath = (id) => `/i/${encodeURIComponent(id)}`;
+
+/** What a QR code holds. */
+export const interfaceUrl = (endpoint, id) => originOf(endpoint) + interfacePath(id);
+
+/** Without an id, the host's first interface. */
+export function socketUrl(endpoint, id) {
+  return originOf(endpoint).replace("http", "ws") + (id ? interfacePath(id) : "/");
+}
+
+export const appLink = (url) => `omdc://open?url=${encodeURIComponent(url)}`;
+
+const completeUrl = z.object({
+  scheme: z.string(),
+  address: z.string(),
+  port: z.number(),
+  tail: z.optional(z.never()),
+});
+
+/** `{ kind: "remote", origin, linkId }` or null. Plain http passes only on loopback. */
+export function parseRemoteLink(text) {
+  const url = splitUrl(text);
+  const linkId = completeUrl.safeParse(url).success && idInPath("r", url.path);
+  if (!linkId || !(url.secure || isLoopback(url.address))) return null;
+  return { kind: "remote", origin: originOf(url), linkId };
+}
+
+/**
+ * A QR code's text: `{ kind: "local", address, port, secure, interfaceId }` for
+ * `http(s)://host:port/i/<id>`, a remote link for `https://…/r/<linkId>`, and otherwise null.
+ */
+export function parseLink(text) {
+  const url = splitUrl(text);
+  if (!completeUrl.safeParse(url).success) return null;
+  const { address, port, secure, path } = url;
+  const interfaceId = idInPath("i", path);
+  if (interfaceId) return { kind: "local", address, port, secure, interfaceId };
+  return secure ? parseRemoteLink(text) : null;
+}

@@ -1,0 +1,111 @@
+import * as z from "zod/mini";
+import { DEFAULT_ASPECT, withDefaults } from "./controls.js";
+
+/** WebSocket close codes. The reason that goes with one is written for the operator to read. */
+export const CLOSE = {
+  goingAway: 1001,
+  tooBig: 1009,
+  full: 1013,
+  malformed: 4400,
+  unauthorized: 4401,
+  notFound: 4404,
+  silent: 4408,
+  flooding: 4429,
+};
+
+// A wrong optional field from another maker's server costs only that field.
+const lenient = (schema) => z.catch(z.optional(schema), undefined);
+const positive = z.number().check(z.positive());
+
+const control = z.object({
+  id: z.string(),
+  kind: z.string(),
+  x: z.number(),
+  y: z.number(),
+  w: z.number(),
+  h: z.number(),
+  min: lenient(z.number()),
+  max: lenient(z.number()),
+  value: lenient(z.number()),
+  value2: lenient(z.number()),
+  step: lenient(positive),
+  relative: lenient(z.boolean()),
+  color: lenient(z.string()),
+  label: lenient(z.string()),
+  orientation: lenient(z.enum(["h", "v"])),
+});
+
+const change = {
+  id: z.string(),
+  v: lenient(z.number()),
+  v2: lenient(z.number()),
+  label: lenient(z.string()),
+  from: lenient(z.string()),
+  ack: lenient(z.number()),
+};
+
+const fromHost = new Map(
+  Object.entries({
+    layout: z.object({
+      rev: z.number(),
+      controls: z.array(lenient(control)),
+      id: lenient(z.string()),
+      title: lenient(z.string()),
+      aspect: lenient(positive),
+      you: lenient(z.string()),
+      pingMs: lenient(positive),
+    }),
+    set: z.object(change),
+    sets: z.object({ list: z.array(z.object(change)) }),
+    peers: z.object({ n: z.number() }),
+    ping: z.object({}),
+  }),
+);
+
+const fromPhone = new Map(
+  Object.entries({
+    touch: z.object({
+      id: z.string(),
+      v: z.number(),
+      v2: z.optional(z.number()),
+      seq: z.optional(z.number()),
+      forced: z.optional(z.boolean()),
+    }),
+    hello: z.object({ batch: z.optional(z.boolean()) }),
+    auth: z.object({ token: z.string() }),
+  }),
+);
+
+function parse(schemas, text) {
+  let json;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    return { error: "a message is not JSON" };
+  }
+  if (typeof json?.t !== "string") return { error: 'a message has no type "t"' };
+  const result = schemas.get(json.t)?.safeParse(json);
+  if (!result) return {};
+  if (!result.success) {
+    const [{ path, expected }] = result.error.issues;
+    return { error: `"${path.join(".")}" of a ${json.t} message must be of type ${expected}` };
+  }
+  result.data.t = json.t;
+  return { message: result.data };
+}
+
+/** Gives a layout its defaults, without the controls that cannot be placed or told apart. */
+export function completeLayout(layout) {
+  const aspect = layout.aspect ?? DEFAULT_ASPECT;
+  const byId = new Map();
+  for (const each of layout.controls) {
+    if (each && !byId.has(each.id)) byId.set(each.id, withDefaults(each, aspect));
+  }
+  return { ...layout, aspect, controls: [...byId.values()] };
+}
+
+/** Gives `{ message }`, `{ error }`, or `{}` for a type that this version does not know. */
+export const parseHostMessage = (text) => parse(fromHost, text);
+
+/** As parseHostMessage, for what a phone sends. */
+export const parsePhoneMessage = (text) => parse(fromPhone, text);

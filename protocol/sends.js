@@ -1,0 +1,64 @@
+// What a touch becomes for one of a control's sends. A `touch` here is `{ v, v2, edge, forced }`.
+import { fractionOf, interpolate, isOn, isSwitch } from "./controls.js";
+
+/**
+ * "press", "release" or undefined. A continuous control has no press of its own, so arriving at
+ * `max` counts as one, and arriving at `min` as the release.
+ */
+export function edgeOf(control, value, previous) {
+  if (isSwitch(control)) return isOn(control, value) ? "press" : "release";
+  if (value === previous) return undefined;
+  if (value === control.max) return "press";
+  return value === control.min ? "release" : undefined;
+}
+
+/** "v" or "v2" for an OSC argument that stands for the control's value; otherwise undefined. */
+export function placeholderOf(arg) {
+  const slot = arg.f ?? arg.i ?? arg.bool;
+  return typeof slot === "string" ? slot : undefined;
+}
+
+export function carriesValue(send) {
+  if (send.args) return send.args.some(placeholderOf);
+  return send.program === undefined && send.bytes === undefined;
+}
+
+export function fires(send, { edge, forced }) {
+  const valueless = !carriesValue(send);
+  // Nobody let go on purpose, so a cue that fires on release must not run.
+  if (forced && valueless) return false;
+  const on = send.on ?? (valueless ? "press" : "change");
+  return on === "change" || on === edge;
+}
+
+const axisValue = (send, touch) => (send.axis === 2 ? touch.v2 : touch.v);
+
+function scale(control, value, range) {
+  return range ? interpolate(range[0], range[1], fractionOf(control, value)) : value;
+}
+
+/** The whole number that a MIDI or DMX send carries; `top` is the largest that its field holds. */
+export function levelOf(send, control, touch, top) {
+  return Math.round(scale(control, axisValue(send, touch), send.range ?? [0, top]));
+}
+
+/** An OSC send's arguments with their placeholders, the default ones if it names none. */
+export function argsOf(send, control) {
+  if (send.args) return send.args;
+  return control.kind === "xy" && !send.axis ? [{ f: "v" }, { f: "v2" }] : [{ f: "v" }];
+}
+
+/** The message for encodeOsc. */
+export function oscMessage(send, control, touch) {
+  const { address, range } = send;
+  const inverted = range !== undefined && range[0] > range[1];
+  const args = argsOf(send, control).map((arg) => {
+    const placeholder = placeholderOf(arg);
+    if (!placeholder) return arg;
+    const value = placeholder === "v2" ? touch.v2 : axisValue(send, touch);
+    if ("bool" in arg) return { bool: isOn(control, value) !== inverted };
+    const scaled = scale(control, value, range);
+    return "i" in arg ? { i: Math.round(scaled) } : { f: scaled };
+  });
+  return { address, args };
+}
