@@ -1,0 +1,88 @@
+import { isMomentary } from "../../../protocol/controls.js";
+import Echo from "./echo.js";
+
+const LIVE_FIELDS = new Set(["value", "value2", "label"]);
+
+function sameDesign(a, b) {
+  return Object.keys({ ...a, ...b }).every((key) => LIVE_FIELDS.has(key) || a[key] === b[key]);
+}
+
+/** Every control's value on one surface, and the touches that are on their way to the host. */
+export default function createBoard({ clock, send, onShow, onDoubt }) {
+  let echoes = new Map();
+  const busy = new Set();
+  let you;
+  let seq = 0;
+
+  const wire = {
+    clock,
+    onShow,
+    onDoubt,
+    transmit(echo, value, forced) {
+      busy.add(echo);
+      const touch = { t: "touch", id: echo.control.id, ...value };
+      // Only a host that named us understands more than the bare message.
+      if (you !== undefined) touch.seq = ++seq;
+      if (you !== undefined && forced) touch.forced = true;
+      send(touch);
+      return touch.seq;
+    },
+  };
+
+  function liftAll(echo) {
+    for (const grip of echo.grips) grip.lift({ cancelled: true });
+  }
+
+  function carryOver(control) {
+    const echo = echoes.get(control.id);
+    if (echo?.control.kind !== control.kind) return new Echo(control, wire);
+    // Keeping the object lets the surface skip redrawing a control that an edit did not touch.
+    if (!sameDesign(echo.control, control)) echo.control = control;
+    echo.adopt({ v: control.value, v2: control.value2, label: control.label });
+    return echo;
+  }
+
+  return {
+    get: (id) => echoes.get(id),
+
+    /** Takes a layout, and gives the controls to draw. */
+    load(layout) {
+      const next = new Map(layout.controls.map((control) => [control.id, carryOver(control)]));
+      const gone = [...echoes].filter(([id, echo]) => next.get(id) !== echo);
+      echoes = next;
+      for (const [id, echo] of gone) {
+        // Our host releases a button that it takes away. Another server may not.
+        if (you === undefined && !next.has(id) && isMomentary(echo.control)) liftAll(echo);
+        echo.abandon();
+      }
+      you = layout.you ?? you;
+      return [...next.values()].map(({ control }) => control);
+    },
+
+    apply(set) {
+      const echo = echoes.get(set.id);
+      if (!echo) return;
+      if (you !== undefined && set.ack !== undefined) echo.acknowledge(set.ack);
+      else if (you === undefined || set.from === you) echo.answer(set);
+      echo.adopt(set);
+    },
+
+    /** Stops waiting for old touches, and says whether any went unanswered. */
+    expire() {
+      let unanswered = false;
+      for (const echo of busy) {
+        if (echo.expire()) unanswered = true;
+        if (!echo.busy) busy.delete(echo);
+      }
+      return unanswered;
+    },
+
+    releaseAll: () => echoes.forEach(liftAll),
+
+    disconnect() {
+      for (const echo of echoes.values()) if (echo.busy || echo.grips.size) echo.abandon();
+      busy.clear();
+      you = undefined;
+    },
+  };
+}
