@@ -1,0 +1,8 @@
+export default {
+  radius: 8,
+  gutter: 16,
+  /** The least that a thumb can hit. */
+  target: 44,
+  /** Lists and forms stop growing here on a tablet. */
+  column: 640,
+};

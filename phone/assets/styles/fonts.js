@@ -1,0 +1,4 @@
+export default {
+  regular: { fontFamily: "Inter_400Regular" },
+  bold: { fontFamily: "Inter_700Bold" },
+};
