@@ -1,0 +1,12 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import root from "../../scripts/root.cjs";
+
+export const readPage = (page) => readFileSync(path.join(root, page), "utf8");
+
+/** The text of each fenced block in that language, on a page such as "docs/outputs.md". */
+export function examplesIn(page, language) {
+  return [...readPage(page).matchAll(/^```(\w+)\n(.*?)^```$/gms)]
+    .filter(([, fence]) => fence === language)
+    .map(([, , text]) => text);
+}
