@@ -1,0 +1,143 @@
+// Turns touches into OSC, MIDI and DMX. Each kind of target is one module, of this shape:
+//
+//   keyOf(target)            targets with the same key share one sender
+//   open(target, context)    -> { configure(uses), play(route, touch), close({ quitting }), save? }
+//
+// A use is one interface's target, `{ interfaceId, name, target, routes }`, and a route is one send
+// to it, `{ id, interfaceId, name, control, send }`, whose `id` outlives an edit.
+import { EventEmitter } from "node:events";
+import { fires } from "../../protocol/sends.js";
+import { createMonitor } from "./monitor.js";
+import * as osc from "./osc.js";
+import { realSystem } from "./system.js";
+
+const OUTPUTS = { osc };
+
+function readDefinition(interfaceId, { targets = {}, controls }) {
+  const uses = new Map();
+  for (const [name, target] of Object.entries(targets)) {
+    const key = `${target.type} ${OUTPUTS[target.type].keyOf(target)}`;
+    uses.set(name, { interfaceId, name, target, key, routes: [], failing: false });
+  }
+  const plays = new Map();
+  for (const control of controls) {
+    const list = (control.send ?? []).map((send, index) => {
+      const id = JSON.stringify([interfaceId, control.id, index]);
+      const route = { id, interfaceId, name: send.to, control, send };
+      const use = uses.get(send.to);
+      use.routes.push(route);
+      return { route, key: use.key };
+    });
+    plays.set(control.id, list);
+  }
+  return { uses, plays };
+}
+
+/**
+ * `saved` is what `save()` gave before a restart, and `onChange` says that it would now differ.
+ * Emits "feedback" (interfaceId, controlId, { v, v2, label }), with only the parts that were heard.
+ */
+export function createOutputs({ hostId, name, saved, onChange, log, system = realSystem }) {
+  const outputs = new EventEmitter();
+  const monitor = createMonitor(system.clock);
+  const unclaimed = new Map(Object.entries(saved?.senders ?? {}));
+  const interfaces = new Map();
+  const shared = new Map();
+  const closing = new Set();
+
+  const allUses = () => [...interfaces.values()].flatMap(({ uses }) => [...uses.values()]);
+
+  function announce({ uses, problem }) {
+    for (const use of uses) {
+      if (use.failing === Boolean(problem)) continue;
+      use.failing = Boolean(problem);
+      const subject = `Output "${use.name}" of ${use.interfaceId}`;
+      if (problem) log.warn(`${subject}: ${problem}`);
+      else log.info(`${subject} works again.`);
+    }
+  }
+
+  function openSender({ key, target }) {
+    const entry = { uses: [], problem: null };
+    entry.sender = OUTPUTS[target.type].open(target, {
+      system,
+      source: { id: hostId, name },
+      saved: unclaimed.get(key),
+      onChange,
+      record: monitor.record,
+      feedback: (route, change) =>
+        outputs.emit("feedback", route.interfaceId, route.control.id, change),
+      report(problem) {
+        entry.problem = problem;
+        announce(entry);
+      },
+    });
+    if (unclaimed.delete(key)) onChange();
+    return entry;
+  }
+
+  function closeSender(entry, options) {
+    entry.uses = [];
+    const closed = entry.sender.close(options).finally(() => closing.delete(closed));
+    closing.add(closed);
+  }
+
+  function replace(interfaceId, next) {
+    const before = interfaces.get(interfaceId)?.uses ?? new Map();
+    const after = [...(next?.uses.values() ?? [])];
+    if (next) interfaces.set(interfaceId, next);
+    else interfaces.delete(interfaceId);
+    for (const use of after) {
+      const old = before.get(use.name);
+      use.failing = old?.key === use.key && old.failing;
+      // New senders open before old ones close, so a port that both use is never let go.
+      if (!shared.has(use.key)) shared.set(use.key, openSender(use));
+    }
+    const uses = allUses();
+    for (const key of new Set([...after, ...before.values()].map((use) => use.key))) {
+      const entry = shared.get(key);
+      entry.uses = uses.filter((use) => use.key === key);
+      if (entry.uses.length) {
+        entry.sender.configure(entry.uses);
+        announce(entry);
+      } else {
+        shared.delete(key);
+        closeSender(entry, { quitting: false });
+        if (entry.sender.save) onChange();
+      }
+    }
+  }
+
+  return Object.assign(outputs, {
+    load: (interfaceId, definition) =>
+      replace(interfaceId, readDefinition(interfaceId, definition)),
+    unload: (interfaceId) => replace(interfaceId, null),
+
+    play(interfaceId, control, touch) {
+      for (const { route, key } of interfaces.get(interfaceId)?.plays.get(control.id) ?? []) {
+        if (fires(route.send, touch)) shared.get(key).sender.play(route, touch);
+      }
+    },
+
+    save: () => ({
+      senders: Object.fromEntries(
+        [...shared].map(([key, { sender }]) => [key, sender.save?.()]).filter(([, kept]) => kept),
+      ),
+    }),
+
+    status: () =>
+      allUses().map(({ interfaceId, name, target, key }) => {
+        const { problem } = shared.get(key);
+        return { interfaceId, name, type: target.type, ok: !problem, problem };
+      }),
+
+    recent: monitor.recent,
+
+    /** `save()` still answers afterwards. */
+    async close() {
+      interfaces.clear();
+      for (const entry of shared.values()) closeSender(entry, { quitting: true });
+      await Promise.all(closing);
+    },
+  });
+}

@@ -1,0 +1,57 @@
+// A UDP port of this computer, shared by every target that names it.
+const shared = new WeakMap();
+
+function bindPort(system, { type, port, address }) {
+  const socket = system.createSocket(type);
+  const local = { socket, users: new Set(), bound: false, error: null };
+  const changed = () => local.users.forEach((user) => user.onChange());
+  socket.on("message", (packet, from) => {
+    for (const user of local.users) user.onPacket?.(packet, from.address);
+  });
+  socket.on("error", (error) => {
+    // Once bound, only a single read has failed, and the socket goes on.
+    if (local.bound) return;
+    local.error = error;
+    changed();
+  });
+  socket.on("listening", () => {
+    if (type === "udp4") socket.setBroadcast(true);
+    if (address) socket.setMulticastInterface(address);
+    Object.assign(local, { bound: true, error: null });
+    changed();
+  });
+  local.bind = () => {
+    try {
+      socket.bind({ port, address });
+    } catch (error) {
+      // The adapter went between being listed and being chosen.
+      socket.emit("error", error);
+    }
+  };
+  local.bind();
+  return local;
+}
+
+/**
+ * Without `port`, the user gets a free one to itself. `address` chooses the adapter. The result's
+ * `state` is `{ socket, bound, error }`, and `user.onChange` is called when that changes later.
+ */
+export function usePort(system, { type, port, address }, user) {
+  if (!shared.has(system)) shared.set(system, new Map());
+  const ports = shared.get(system);
+  const key = port ? `${type} ${port}` : user;
+  const state = ports.get(key) ?? bindPort(system, { type, port, address });
+  ports.set(key, state);
+  state.users.add(user);
+  return {
+    state,
+    address,
+    retry: () => state.error && state.bind(),
+    release() {
+      state.users.delete(user);
+      if (state.users.size) return;
+      ports.delete(key);
+      state.socket.close();
+    },
+  };
+}

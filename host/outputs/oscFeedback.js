@@ -1,0 +1,90 @@
+// What an incoming OSC message means for the controls: protocol/sends.js, run backwards.
+import { fromBuffer } from "osc-min";
+import { fitValue, fractionOf, interpolate, isOn, isSwitch } from "../../protocol/controls.js";
+import { argsOf, carriesValue, placeholderOf } from "../../protocol/sends.js";
+
+const MAX_LABEL_LENGTH = 200;
+
+const flatten = (packet) => (packet.elements ? packet.elements.flatMap(flatten) : [packet]);
+
+/** The messages in a packet, each `{ address, args: [{ value }] }`. Garbage holds none. */
+export function messagesIn(packet) {
+  try {
+    return flatten(fromBuffer(packet));
+  } catch {
+    return [];
+  }
+}
+
+// A float32 holds seven digits, and those after them are noise: 0.1 arrives as 0.100000001.
+export function plainValue({ type, value }) {
+  if (type === "float") return Number(value.toPrecision(7));
+  return type === "bigint" ? Number(value) : value;
+}
+
+/** Programs answer an int with a float or a boolean, so only the amounts are compared. */
+function isSame(fixed, { value }) {
+  if ("s" in fixed) return value === fixed.s;
+  if (typeof value === "string") return false;
+  const amount = Number(fixed.f ?? fixed.i ?? fixed.bool);
+  return Number(value) === amount || value === Math.fround(amount);
+}
+
+function controlValue({ control, send }, slot, received) {
+  const [low, high] = send.range ?? [control.min, control.max];
+  if (typeof received === "boolean" || "bool" in slot) {
+    const inverted = send.range !== undefined && low > high;
+    return Boolean(received) !== inverted ? control.max : control.min;
+  }
+  if (low === high) return undefined;
+  const fraction = fractionOf({ min: low, max: high }, received);
+  const value = send.range ? interpolate(control.min, control.max, fraction) : received;
+  if (isSwitch(control)) return isOn(control, value) ? control.max : control.min;
+  return fitValue(control, value);
+}
+
+/** `{ v, v2, label }` with the parts that the arguments give, or null if they are another's. */
+function readArgs({ route, slots }, args) {
+  const { control, send } = route;
+  let change = null;
+  for (let index = 0; index < Math.min(slots.length, args.length); index++) {
+    const slot = slots[index];
+    const placeholder = placeholderOf(slot);
+    if (!placeholder) {
+      if (isSame(slot, args[index])) continue;
+      return null;
+    }
+    const received = plainValue(args[index]);
+    const isAmount = Number.isFinite(received) || typeof received === "boolean";
+    if (control.kind === "label") {
+      if (typeof received !== "string" && !isAmount) return null;
+      change ??= { label: String(received).slice(0, MAX_LABEL_LENGTH).toWellFormed() };
+    } else {
+      const value = isAmount ? controlValue(route, slot, received) : undefined;
+      if (value === undefined) return null;
+      change = { ...change, [placeholder === "v2" || send.axis === 2 ? "v2" : "v"]: value };
+    }
+  }
+  return change;
+}
+
+/** Returns a function that calls `onChange(route, change)` for each send that a message matches. */
+export function matchFeedback(routes, onChange) {
+  const byAddress = new Map();
+  for (const route of routes) {
+    const { send, control } = route;
+    const args = argsOf(send, control);
+    // A send that carries no value hears one after its fixed arguments.
+    const listener = { route, slots: carriesValue(send) ? args : [...args, { f: "v" }] };
+    for (const address of new Set([send.address, send.feedback].filter(Boolean))) {
+      if (!byAddress.has(address)) byAddress.set(address, []);
+      byAddress.get(address).push(listener);
+    }
+  }
+  return ({ address, args }) => {
+    for (const listener of byAddress.get(address) ?? []) {
+      const change = readArgs(listener, args);
+      if (change) onChange(listener.route, change);
+    }
+  };
+}

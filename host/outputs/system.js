@@ -1,0 +1,28 @@
+// All that the outputs take from the computer. Tests pass their own instead.
+import dgram from "node:dgram";
+import { lookup } from "node:dns";
+import os from "node:os";
+
+const ADAPTERS_FRESH_MS = 500;
+
+let adapters = { at: -Infinity, list: {} };
+
+export const realSystem = {
+  clock: globalThis,
+  lookup,
+
+  /** Takes only IP addresses, so that a packet leaves within the call that sends it. */
+  createSocket: (type) =>
+    dgram.createSocket({
+      type,
+      ipv6Only: type === "udp6",
+      lookup: (address, family, done) => done(null, address, family),
+    }),
+
+  /** Listing adapters takes milliseconds on Windows, and every universe asks each second. */
+  adapters() {
+    const at = performance.now();
+    if (at - adapters.at > ADAPTERS_FRESH_MS) adapters = { at, list: os.networkInterfaces() };
+    return adapters.list;
+  },
+};
