@@ -1,6 +1,5 @@
-import Screen from "../components/common/Screen";
-import usePreferences from "../stores/preferences";
+import { Redirect } from "expo-router";
 
-export default function Index() {
-  return <Screen title={`Port ${usePreferences((state) => state.defaultPort)}`} />;
+export default function Start() {
+  return <Redirect href="/connect" />;
 }
