@@ -1,0 +1,95 @@
+import { EventEmitter } from "node:events";
+import { isDeepStrictEqual } from "node:util";
+import { sharesSubnet } from "./adapters.js";
+import { discoverableAddresses, reachableAddresses, urlAddress } from "./addresses.js";
+import { openLink } from "./link.js";
+import { createNeighbours } from "./neighbours.js";
+import { recordsOf } from "./records.js";
+
+// Node has no event for a change of address.
+const CHECK_ADDRESSES_MS = 1000;
+const ASK_WHEN_IDLE_MS = 10_000;
+const ASK_GAP_MS = 1000;
+
+/**
+ * Advertises the host and listens for others, on each adapter as it comes and goes. Emits
+ * "addresses" with the new `reachableAddresses` when they change, whether enabled or not.
+ */
+export function startDiscovery(host, { enabled }) {
+  const events = new EventEmitter();
+  const neighbours = createNeighbours();
+  const links = new Map();
+  const warned = new Set();
+  let reachable = reachableAddresses(host.bind);
+  let askedAt = -Infinity;
+
+  function open(entry, addresses) {
+    const link = openLink(entry, recordsOf(host, addresses), {
+      onHost: (other) => other.id !== host.id && neighbours.heard(entry, other),
+      onError({ code }) {
+        if (warned.has(code)) return;
+        warned.add(code);
+        host.log.warn(
+          `Phones cannot discover this host: UDP port 5353 is not available (${code}). ` +
+            "The QR code and the address still work.",
+        );
+      },
+    });
+    return { ...link, entry };
+  }
+
+  function followAdapters() {
+    const entries = discoverableAddresses(host.bind);
+    const wanted = new Map(
+      entries.map((entry) => {
+        // Wi-Fi and a cable into one network must say the same, or each would flush the other.
+        const addresses = entries.map((e) => e.address).filter((a) => sharesSubnet(entry, a));
+        return [JSON.stringify([entry, addresses]), () => open(entry, addresses)];
+      }),
+    );
+    for (const [key, link] of links) {
+      if (wanted.has(key)) continue;
+      links.delete(key);
+      neighbours.forget(link.entry);
+      // The new records replace the old ones, and a goodbye could arrive after them.
+      link.close({ goodbye: false });
+    }
+    for (const [key, openIt] of wanted) if (!links.has(key)) links.set(key, openIt());
+  }
+
+  function checkAddresses() {
+    if (enabled) followAdapters();
+    const previous = reachable;
+    reachable = reachableAddresses(host.bind);
+    if (!isDeepStrictEqual(previous, reachable)) events.emit("addresses", reachable);
+  }
+
+  function ask() {
+    if (performance.now() - askedAt < ASK_GAP_MS) return;
+    askedAt = performance.now();
+    neighbours.asked();
+    for (const link of links.values()) link.ask();
+  }
+
+  checkAddresses();
+  const timers = [
+    setInterval(checkAddresses, CHECK_ADDRESSES_MS),
+    setInterval(ask, ASK_WHEN_IDLE_MS),
+  ];
+
+  return Object.assign(events, {
+    /** This host, at the address that the asker reached it by, and then the others. */
+    nearby(requestAddress) {
+      ask();
+      const { id, name, version, port, secure } = host;
+      const address = urlAddress(requestAddress);
+      return [{ id, name, version, secure, address, port }, ...neighbours.list(address)];
+    },
+    async close() {
+      timers.forEach(clearInterval);
+      const closing = [...links.values()].map((link) => link.close({ goodbye: true }));
+      links.clear();
+      await Promise.all(closing);
+    },
+  });
+}

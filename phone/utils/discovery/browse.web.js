@@ -1,0 +1,53 @@
+// A browser cannot use mDNS, so it asks the host that served the page what that one sees.
+import * as z from "zod/mini";
+import { isPort, parseHostname } from "../../../protocol/links";
+import createTracker from "./tracker";
+
+const POLL_MS = 1500;
+const PATIENCE_MS = 3000;
+const NO_ANSWER =
+  "A browser searches through the desktop that served this page, and that one does not answer.";
+
+const nearby = z.array(
+  z.object({
+    address: z.string().check(z.refine(parseHostname)),
+    port: z.number().check(z.refine(isPort)),
+    secure: z._default(z.boolean(), false),
+  }),
+);
+
+export const canBrowse = () => true;
+
+/** As the phone's `browse`. */
+export function browse({ onFound, onGone, onError }) {
+  const tracker = createTracker({ onFound, onGone });
+  let request;
+  let timer;
+  let stopped = false;
+  let complained = false;
+
+  async function poll() {
+    tracker.recheckAll();
+    request = new AbortController();
+    timer = setTimeout(() => request.abort(), PATIENCE_MS);
+    try {
+      const response = await fetch("/api/nearby", { signal: request.signal, cache: "no-store" });
+      // A relay serves this page too. It has no such route, and nothing is near it.
+      const endpoints = nearby.safeParse(await response.json().catch(() => null)).data ?? [];
+      if (!stopped) for (const endpoint of endpoints) tracker.consider([endpoint]);
+    } catch {
+      if (!stopped && !complained) onError(NO_ANSWER);
+      complained = true;
+    }
+    clearTimeout(timer);
+    if (!stopped) timer = setTimeout(poll, POLL_MS);
+  }
+
+  poll();
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    request.abort();
+    tracker.stop();
+  };
+}
