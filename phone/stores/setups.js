@@ -1,22 +1,108 @@
 import * as z from "zod/mini";
+import randomHex from "../utils/randomHex";
+import { AXES } from "../utils/sensors/axes";
+import { isSensors } from "../utils/standalone/starters";
 import createPersistedStore from "./persisted";
 
-const control = z.looseObject({ id: z.string(), kind: z.string(), oscAddress: z.string() });
+/** Android cannot read back a stored value of over 2 MB, and this many full setups stay under it. */
+export const MAX_SETUPS = 250;
+
+const numbers = (...keys) => Object.fromEntries(keys.map((key) => [key, z.number()]));
+
+const control = z.looseObject({
+  id: z.string(),
+  kind: z.string(),
+  label: z.string(),
+  oscAddress: z.string(),
+  ...numbers("x", "y", "w", "h", "min", "max", "value"),
+});
 
 const setup = z.object({
   id: z.string(),
   name: z.string(),
   templateId: z.nullable(z.string()),
   targetHost: z.string(),
-  targetPort: z.int(),
-  aspect: z.number(),
   controls: z.array(control),
-  createdAt: z.number(),
-  updatedAt: z.number(),
+  ...numbers("targetPort", "aspect", "createdAt", "updatedAt"),
 });
 
-export default createPersistedStore("setups", {
-  version: 1,
-  schema: z.object({ setups: z.array(setup) }),
-  initial: { setups: [] },
+const mapping = z.object({
+  id: z.string(),
+  setupId: z.string(),
+  axis: z.enum(AXES.map(({ axis }) => axis)),
+  enabled: z.boolean(),
+  oscAddress: z.string(),
+  ...numbers("inMin", "inMax", "outMin", "outMax", "rateHz"),
 });
+
+const useSetups = createPersistedStore("setups", {
+  version: 1,
+  schema: z.object({ setups: z.array(setup), mappings: z.array(mapping) }),
+  initial: { setups: [], mappings: [] },
+});
+export default useSetups;
+
+const firstMapping = ({ axis, oscAddress, reach }) => ({
+  axis,
+  enabled: false,
+  oscAddress,
+  inMin: -reach,
+  inMax: reach,
+  outMin: 0,
+  outMax: 1,
+  rateHz: 30,
+});
+
+const changed = (list, id, change) =>
+  list.map((item) => (item.id === id ? { ...item, ...change } : item));
+
+export const mappingsOf = (setupId) => (state) =>
+  state.mappings.filter((each) => each.setupId === setupId);
+
+/** Puts a new setup at the top of the list, and gives it. */
+export function addSetup(draft, itsMappings = isSensors(draft) ? AXES.map(firstMapping) : []) {
+  const added = { ...draft, id: randomHex(8), createdAt: Date.now(), updatedAt: Date.now() };
+  const own = itsMappings.map((each) => ({ ...each, id: randomHex(8), setupId: added.id }));
+  useSetups.setState(({ setups, mappings }) => ({
+    setups: [added, ...setups],
+    mappings: [...mappings, ...own],
+  }));
+  return added;
+}
+
+/** The name, with a number after it if a setup has it already. */
+export function freeName(name) {
+  const taken = new Set(useSetups.getState().setups.map((each) => each.name));
+  const stem = name.replace(/ \d+$/, "");
+  let free = name;
+  for (let n = 2; taken.has(free); n++) free = `${stem} ${n}`;
+  return free;
+}
+
+export const duplicateSetup = (original) =>
+  addSetup(
+    { ...original, name: freeName(original.name) },
+    mappingsOf(original.id)(useSetups.getState()),
+  );
+
+export function updateSetup(id, change) {
+  useSetups.setState(({ setups }) => ({
+    setups: changed(setups, id, { ...change, updatedAt: Date.now() }),
+  }));
+}
+
+/** Keeps where the faders were left. That is no edit, so `updatedAt` stays. */
+export function keepValues(id, controls) {
+  useSetups.setState(({ setups }) => ({ setups: changed(setups, id, { controls }) }));
+}
+
+export function updateMapping(id, change) {
+  useSetups.setState(({ mappings }) => ({ mappings: changed(mappings, id, change) }));
+}
+
+export function deleteSetup(id) {
+  useSetups.setState(({ setups, mappings }) => ({
+    setups: setups.filter((each) => each.id !== id),
+    mappings: mappings.filter(({ setupId }) => setupId !== id),
+  }));
+}

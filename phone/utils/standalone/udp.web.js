@@ -1,0 +1,2 @@
+/** A browser cannot send UDP. */
+export const senderFor = null;
