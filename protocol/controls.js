@@ -49,7 +49,7 @@ export function interpolate(from, to, fraction) {
 export function fitValue({ min, max, step }, value) {
   "worklet";
   const inRange = clamp(value, min, max);
-  if (!step || inRange === max) return inRange;
+  if (!step || inRange === min || inRange === max) return inRange;
   const stepped = min + Math.round((inRange - min) / step) * step;
   return clamp(Number(stepped.toFixed(10)), min, max);
 }
