@@ -1,0 +1,68 @@
+import FakeTimers from "@sinonjs/fake-timers";
+import createSession from "../createSession";
+
+const box = { x: 0, y: 0, w: 0.2, h: 0.5 };
+export const CONTROLS = [
+  { id: "go", kind: "button", label: "GO", ...box },
+  { id: "mute", kind: "toggle", ...box },
+  { id: "wash", kind: "fader", max: 100, ...box },
+  { id: "pan", kind: "xy", ...box },
+  { id: "note", kind: "label", label: "Act 1", ...box },
+];
+
+/** What our own host adds to a layout. Without it, the server has only the bare messages. */
+export const OURS = { id: "show", you: "dev-1", pingMs: 500 };
+
+/** A started session whose clock and server the test works by hand. */
+export default function rigSession(options) {
+  const time = FakeTimers.createClock();
+  let stalled = 0;
+  let slept = 0;
+  const clock = {
+    now: () => time.now + stalled,
+    date: () => time.now + stalled + slept,
+    setTimeout: time.setTimeout,
+    clearTimeout: time.clearTimeout,
+  };
+  const links = [];
+  const transport = {
+    open(handlers) {
+      const link = { ...handlers, openedAt: time.now, sent: [], closed: false };
+      links.push(link);
+      return {
+        send: (message) => link.sent.push({ ...message }),
+        close: () => (link.closed = true),
+      };
+    },
+  };
+  const session = createSession({ transport, clock, ...options });
+  const shown = [];
+  session.watch((id, { v }) => shown.push([id, v]));
+  session.start();
+
+  const rig = {
+    session,
+    links,
+    tick: time.tick,
+    timers: time.countTimers,
+    /** Time passes, and no timer runs. */
+    stall: (ms) => (stalled += ms),
+    /** The same, on a system whose steady clock stops too. */
+    sleep: (ms) => (slept += ms),
+    hear: (message) => links.at(-1).onMessage(message),
+    layout: (fields) => rig.hear({ t: "layout", rev: 1, controls: CONTROLS, ...fields }),
+    drop: (ending = {}) => links.at(-1).onClose(ending),
+    state: () => session.getSnapshot().state,
+    notice: () => session.getSnapshot().notice,
+    touches: () => links.flatMap(({ sent }) => sent).filter(({ t }) => t === "touch"),
+    values: () => rig.touches().map(({ v }) => v),
+    history: (id) => shown.filter(([each]) => each === id).map(([, v]) => v),
+  };
+  return rig;
+}
+
+export function liveRig(fields = OURS, options = undefined) {
+  const rig = rigSession(options);
+  rig.layout(fields);
+  return rig;
+}
