@@ -1,6 +1,8 @@
 import { originOf } from "../../../protocol/links";
 import { fetchHost } from "../hostApi";
 
+const ANSWER_WITHIN_MS = 4000;
+
 /**
  * Turns rumours of hosts into a list of those that answer, each once. An advert proves nothing:
  * the system's cache keeps a dead host for minutes, and its address may be another host's by now.
@@ -9,18 +11,22 @@ export default function createTracker({ onFound, onGone }) {
   const listed = new Map();
   const idsByOrigin = new Map();
   const asking = new Map();
-  const stopped = new AbortController();
+  let stopped = false;
 
   function ask(endpoint) {
     const origin = originOf(endpoint);
     if (!asking.has(origin)) {
-      const answer = fetchHost(endpoint, { signal: stopped.signal });
-      asking.set(
-        origin,
-        answer.then((about) => ({ ...about, ...endpoint })).finally(() => asking.delete(origin)),
-      );
+      const request = new AbortController();
+      const timer = setTimeout(() => request.abort(), ANSWER_WITHIN_MS);
+      const answer = fetchHost(endpoint, { signal: request.signal })
+        .then((about) => ({ ...about, ...endpoint }))
+        .finally(() => {
+          clearTimeout(timer);
+          asking.delete(origin);
+        });
+      asking.set(origin, { request, answer });
     }
-    return asking.get(origin);
+    return asking.get(origin).answer;
   }
 
   function drop(id) {
@@ -36,7 +42,7 @@ export default function createTracker({ onFound, onGone }) {
     if (listed.has(host.id)) idsByOrigin.delete(originOf(listed.get(host.id)));
     listed.set(host.id, host);
     idsByOrigin.set(origin, host.id);
-    if (!stopped.signal.aborted) onFound(host);
+    if (!stopped) onFound(host);
   }
 
   async function recheck({ address, port, secure }) {
@@ -44,7 +50,7 @@ export default function createTracker({ onFound, onGone }) {
     const host = await ask(endpoint).catch(() => null);
     // By now the host may have been found at a new address.
     const id = idsByOrigin.get(originOf(endpoint));
-    if (stopped.signal.aborted || id === undefined) return;
+    if (stopped || id === undefined) return;
     if (host) list(host);
     else drop(id);
   }
@@ -54,11 +60,14 @@ export default function createTracker({ onFound, onGone }) {
     async consider(endpoints) {
       if (endpoints.some((endpoint) => idsByOrigin.has(originOf(endpoint)))) return true;
       const host = await Promise.any(endpoints.map(ask)).catch(() => null);
-      if (host && !stopped.signal.aborted) list(host);
+      if (host && !stopped) list(host);
       return Boolean(host);
     },
     recheck: (id) => listed.has(id) && recheck(listed.get(id)),
     recheckAll: () => [...listed.values()].forEach(recheck),
-    stop: () => stopped.abort(),
+    stop() {
+      stopped = true;
+      for (const { request } of asking.values()) request.abort();
+    },
   };
 }
