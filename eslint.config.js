@@ -19,7 +19,12 @@ export default [
   ...expo,
   {
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
-    rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }], "prefer-const": "error" },
+    rules: {
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "prefer-const": "error",
+      // `fc.nat()` and the like are how those libraries document themselves.
+      "import/no-named-as-default-member": "off",
+    },
   },
   {
     ignores: TESTS,
