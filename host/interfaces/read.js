@@ -1,0 +1,126 @@
+import { createRequire } from "node:module";
+import { checkInterface } from "../../protocol/interfaceFile.js";
+import { MAX_INTERFACE_BYTES } from "../../protocol/limits.js";
+
+const { findNodeAtLocation, parseTree, printParseErrorCode, visit } = createRequire(
+  import.meta.url,
+)("jsonc-parser");
+
+// A real file is 7 deep. The parser recurses, so it needs some bound.
+const MAX_DEPTH = 32;
+const OPTIONS = { allowTrailingComma: true };
+const START = { line: 1, column: 1 };
+
+const SYNTAX = {
+  InvalidSymbol: 'Not JSON. Keys and text go in straight double quotes, like "this"',
+  InvalidNumberFormat: "Not a number that JSON can read",
+  PropertyNameExpected: "A key in double quotes is missing here",
+  ValueExpected: "A value is missing here",
+  ColonExpected: "A colon is missing after the key",
+  CommaExpected: "A comma is missing before this",
+  CloseBraceExpected: "A closing } is missing",
+  CloseBracketExpected: "A closing ] is missing",
+  EndOfFileExpected: "There is more text after the interface's closing }",
+  UnexpectedEndOfComment: "A comment is not closed",
+  UnexpectedEndOfString: "The closing quote of this text is missing",
+  UnexpectedEndOfNumber: "This number is not complete",
+  InvalidUnicode: "A \\u needs four hexadecimal digits",
+  InvalidEscapeCharacter: "A backslash in text must be doubled",
+  InvalidCharacter: "Text may not hold a tab or another control character",
+};
+
+class Unreadable extends Error {
+  constructor(message, line, column) {
+    super(message);
+    this.problem = { line: line + 1, column: column + 1, message };
+  }
+}
+
+/** JSON.parse would keep the last of two equal keys in silence, and gives no line for an error. */
+function parseJson(text) {
+  const open = [[]];
+  let key;
+  function add(value) {
+    const parent = open.at(-1);
+    if (Array.isArray(parent)) parent.push(value);
+    else parent[key] = value;
+  }
+  const begin = (make) => (offset, length, line, column) => {
+    if (open.length > MAX_DEPTH) {
+      throw new Unreadable(`Lists and objects are nested over ${MAX_DEPTH} deep`, line, column);
+    }
+    const part = make();
+    add(part);
+    open.push(part);
+  };
+  const end = () => void open.pop();
+  const visitor = {
+    onObjectBegin: begin(() => ({})),
+    onArrayBegin: begin(() => []),
+    onObjectEnd: end,
+    onArrayEnd: end,
+    onLiteralValue: add,
+    onObjectProperty(name, offset, length, line, column) {
+      key = name;
+      if (name !== "__proto__" && !Object.hasOwn(open.at(-1), name)) return;
+      const fault = name === "__proto__" ? "cannot be used" : "is given twice";
+      throw new Unreadable(`The key ${JSON.stringify(name.slice(0, 60))} ${fault}`, line, column);
+    },
+    onError(code, offset, length, line, column) {
+      throw new Unreadable(SYNTAX[printParseErrorCode(code)] ?? "Not JSON", line, column);
+    },
+  };
+  visit(text, visitor, OPTIONS);
+  return open[0][0];
+}
+
+function positionOf(text, offset) {
+  const lines = text.slice(0, offset).split(/\r\n?|\n/);
+  return { line: lines.length, column: lines.at(-1).length + 1 };
+}
+
+/** Where a path's key is written or, if it is missing, the object that lacks it. */
+function offsetOf(tree, path) {
+  const node = findNodeAtLocation(tree, path);
+  if (!node) return offsetOf(tree, path.slice(0, -1));
+  return node.parent?.type === "property" ? node.parent.offset : node.offset;
+}
+
+const refuse = (message, position = START) => ({ problems: [{ ...position, message }] });
+
+/**
+ * Reads an interface file, which may have comments and trailing commas. Gives `{ definition }` or
+ * `{ problems: [{ line, column, message }] }`, and with either `json`, as written, if it parsed.
+ */
+export function readInterface(bytesOrText) {
+  const bytes = Buffer.from(bytesOrText);
+  if (bytes.length > MAX_INTERFACE_BYTES) {
+    return refuse(`The file is over the limit of ${MAX_INTERFACE_BYTES / 2 ** 20} MiB`);
+  }
+  const text = new TextDecoder().decode(bytes);
+  // The decoder leaves U+FFFD for what is not UTF-8, and UTF-16 is full of NULs.
+  const foreign = text.search(/[\uFFFD\0]/);
+  if (foreign >= 0) {
+    return refuse("The file is not UTF-8 text. Save it as UTF-8", positionOf(text, foreign));
+  }
+  if (!text.trim()) return refuse("The file is empty");
+
+  let json;
+  try {
+    json = parseJson(text);
+  } catch (error) {
+    if (error instanceof Unreadable) return { problems: [error.problem] };
+    throw error;
+  }
+  const { definition, problems } = checkInterface(json);
+  if (definition) return { json, definition };
+  const tree = parseTree(text, [], OPTIONS);
+  const locate = ({ path, message }) => ({ ...positionOf(text, offsetOf(tree, path)), message });
+  return { json, problems: problems.map(locate) };
+}
+
+/** One line for each problem, in the form that editors and terminals make a link of. */
+export const describeProblems = (fileName, problems) =>
+  problems
+    .map(({ line, column, message }) => `${fileName}:${line}:${column}: ${message}`)
+    .join("\n");

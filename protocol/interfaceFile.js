@@ -1,0 +1,130 @@
+import { DEFAULT_ASPECT, withDefaults } from "./controls.js";
+import { controlRules, overlapRule, sendRules, targetRules } from "./interfaceFileRules.js";
+import { FILE, FORMAT, SENDS, TARGETS } from "./interfaceFileSchema.js";
+import { MAX_CONTROLS } from "./limits.js";
+
+// One mistake that was pasted into every control needs no more lines than this.
+const MAX_PROBLEMS = 20;
+
+const valueAt = (json, path) => path.reduce((part, key) => part?.[key], json);
+
+/** A user's value inside a message: short, and on one line. */
+function quote(value) {
+  if (Array.isArray(value)) return "a list";
+  if (typeof value === "object" && value) return "an object";
+  const text = typeof value === "string" ? JSON.stringify(value) : String(value);
+  return text.length > 60 ? `${text.slice(0, 60)}…` : text;
+}
+
+/** Names the control or target that a path leads into, such as `Control "go", send 2: `. */
+function placeOf(json, [section, key, part, index]) {
+  if (key === undefined) return "";
+  const inner = typeof index === "number" ? `, ${part} ${index + 1}` : "";
+  if (section === "targets") return `Target ${quote(key)}${inner}: `;
+  const id = json.controls[key]?.id;
+  return `Control ${typeof id === "string" && id ? quote(id) : key + 1}${inner}: `;
+}
+
+function* causesOf(json, base, issue) {
+  const path = [...base, ...issue.path];
+  if (issue.code === "unrecognized_keys") {
+    for (const key of issue.keys)
+      yield [[...path, key], `unknown key ${quote(key)}. ${issue.message}`];
+    return;
+  }
+  const key = path.at(-1) ?? null;
+  const item = typeof key === "number" ? `item ${key + 1} of ${quote(path.at(-2))}` : quote(key);
+  const subject = key === null ? "an interface" : item;
+  const value = valueAt(json, path);
+  if (value === undefined) yield [path, `${subject} is missing`];
+  else if (issue.code === "custom" && typeof value === "object" && value) {
+    yield [path, `${subject} ${issue.message}`];
+  } else yield [path, `${subject} ${issue.message}, not ${quote(value)}`];
+}
+
+/** Yields the part's problems, and returns it parsed if it has none. */
+function* parse(schema, json, path) {
+  const { data, error } = schema.safeParse(valueAt(json, path));
+  // A mistyped key explains the "missing" one that goes with it, so it comes first.
+  const unknownFirst = (a, b) => Number("keys" in b) - Number("keys" in a);
+  for (const issue of error?.issues.sort(unknownFirst) ?? []) yield* causesOf(json, path, issue);
+  return data;
+}
+
+function* under(base, found) {
+  for (const [path, cause] of found) yield [[...base, ...path], cause];
+}
+
+function* readSends(json, path, control, targets, claim) {
+  const sends = [];
+  for (const [index, { to }] of (control.send ?? []).entries()) {
+    const here = [...path, "send", index];
+    if (!targets.has(to)) {
+      const names = [...targets.keys()].slice(0, 10).map(quote).join(", ") || "none";
+      yield [[...here, "to"], `there is no target ${quote(to)}. The targets are: ${names}`];
+    }
+    const target = targets.get(to);
+    const send = target && (yield* parse(SENDS[target.type], json, here));
+    if (!send) continue;
+    yield* under(here, sendRules(send, control, target));
+    yield* under(here, claim(send, control, target));
+    sends.push(send);
+  }
+  return sends;
+}
+
+/** Yields `[path, cause]` for each problem, and returns the definition. */
+function* read(json) {
+  const count = Array.isArray(json?.controls) ? json.controls.length : 0;
+  if (count > MAX_CONTROLS) {
+    const limit = MAX_CONTROLS.toLocaleString("en");
+    return yield [["controls"], `there are ${count} controls, and the limit is ${limit}`];
+  }
+  const file = yield* parse(FILE, json, []);
+  if (!file) return undefined;
+
+  const targets = new Map();
+  for (const [name, { type }] of Object.entries(file.targets ?? {})) {
+    const target = yield* parse(TARGETS[type], json, ["targets", name]);
+    if (target) yield* under(["targets", name], targetRules(target));
+    targets.set(name, target);
+  }
+
+  const { title = "", aspect = DEFAULT_ASPECT } = file;
+  const ids = new Set();
+  const claim = overlapRule();
+  const controls = [];
+  for (const [index, written] of file.controls.entries()) {
+    const path = ["controls", index];
+    const control = withDefaults(written, aspect);
+    if (ids.has(control.id)) yield [[...path, "id"], 'an earlier control has the same "id"'];
+    ids.add(control.id);
+    yield* under(path, controlRules(control));
+    controls.push({ ...control, send: yield* readSends(json, path, control, targets, claim) });
+  }
+  return {
+    format: FORMAT,
+    title,
+    aspect,
+    public: file.public ?? false,
+    targets: Object.fromEntries(targets),
+    controls,
+  };
+}
+
+/**
+ * Checks the JSON of an interface file. Gives `{ definition }`, in which the file and its controls
+ * have their defaults and every control has a `send` list, or `{ problems: [{ path, message }] }`.
+ */
+export function checkInterface(json) {
+  const problems = [];
+  const reading = read(json);
+  while (problems.length < MAX_PROBLEMS) {
+    const { done, value } = reading.next();
+    if (done) return problems.length ? { problems } : { definition: value };
+    const [path, cause] = value;
+    const message = placeOf(json, path) + cause;
+    problems.push({ path, message: message[0].toUpperCase() + message.slice(1) });
+  }
+  return { problems };
+}

@@ -1,0 +1,109 @@
+import { MAX_INTERFACE_BYTES, MAX_MESSAGES_PER_SECOND } from "../protocol/limits.js";
+import { CLOSE } from "../protocol/messages.js";
+import { sendTexts } from "./sockets.js";
+import { startWatchdog } from "./watchdog.js";
+
+// How long a peer has to read why it was closed.
+const GOODBYE_MS = 1000;
+const MAX_REASON_BYTES = 123;
+const SLICES = 10;
+
+/** Gives a function that counts one event, and returns how many there were in the last second. */
+function rateMeter() {
+  const counts = new Array(SLICES).fill(0);
+  let latest = -Infinity;
+  let total = 0;
+  return () => {
+    const slice = Math.floor((performance.now() * SLICES) / 1000);
+    for (let gone = Math.min(slice - latest, SLICES); gone > 0; gone--) {
+      total -= counts.shift();
+      counts.push(0);
+    }
+    latest = slice;
+    counts[SLICES - 1]++;
+    return ++total;
+  };
+}
+
+/** ws throws on a reason that does not fit a close frame. */
+function fitReason(reason) {
+  const { read } = new TextEncoder().encodeInto(reason, new Uint8Array(MAX_REASON_BYTES));
+  return reason.slice(0, read);
+}
+
+/**
+ * Puts an open `ws` socket under the rate limit, bounded output and the watchdog. The limits are a
+ * phone's unless given; the size limit is set where the socket is made (see socketAcceptor).
+ *
+ * `onEnd({ code, reason })` is called once, as soon as the connection is given up by either side
+ * (from inside `close` too, but never from inside `send`). No `onText(text)` follows it.
+ * Gives `{ send(texts), close(code, reason) }`.
+ */
+export function guardSocket(
+  socket,
+  {
+    onText,
+    onEnd,
+    messagesPerSecond = MAX_MESSAGES_PER_SECOND,
+    maxBufferedBytes = 2 * MAX_INTERFACE_BYTES,
+  },
+) {
+  const count = rateMeter();
+  const onSilence = () => close(CLOSE.silent, "The connection was silent for too long");
+  const watchdog = startWatchdog({ ping: (payload) => socket.ping(payload), onSilence });
+  let ended = false;
+  let choked = false;
+  let goodbye;
+
+  function end(code, reason) {
+    if (ended) return;
+    ended = true;
+    watchdog.stop();
+    onEnd({ code, reason });
+  }
+
+  function close(code, reason = "") {
+    if (ended) return;
+    socket.close(code, fitReason(reason));
+    goodbye = setTimeout(() => socket.terminate(), GOODBYE_MS);
+    end(code, reason);
+  }
+
+  function isFresh() {
+    if (!ended && watchdog.overdue()) onSilence();
+    return !ended;
+  }
+
+  function isWithinRate() {
+    if (count() <= messagesPerSecond) return true;
+    const limit = messagesPerSecond.toLocaleString("en");
+    close(CLOSE.flooding, `Over the limit of ${limit} messages a second`);
+    // Even reading the rest of a flood only to discard it would take time from the others.
+    socket.pause();
+    return false;
+  }
+
+  socket.on("message", (data) => isWithinRate() && isFresh() && onText(data.toString()));
+  socket.on("pong", (data) => (isFresh() && watchdog.answer(data.toString())) || isWithinRate());
+  socket.on("ping", isWithinRate);
+  // ws has already sent its own close frame when it reports a frame that it refuses.
+  socket.on("error", ({ code, message }) => {
+    const tooBig = code === "WS_ERR_UNSUPPORTED_MESSAGE_LENGTH";
+    close(tooBig ? CLOSE.tooBig : CLOSE.malformed, tooBig ? "A message was too large" : message);
+  });
+  socket.on("close", (code, reason) => {
+    clearTimeout(goodbye);
+    end(code, String(reason));
+  });
+
+  return {
+    close,
+    send(texts) {
+      if (choked || socket.readyState !== socket.OPEN) return;
+      if (socket.bufferedAmount <= maxBufferedBytes) return sendTexts(socket, texts);
+      // Later, because the caller may be half way through a broadcast.
+      choked = true;
+      queueMicrotask(() => close(CLOSE.silent, "The connection stopped reading"));
+    },
+  };
+}
