@@ -6,12 +6,14 @@
 // A use is one interface's target, `{ interfaceId, name, target, routes }`, and a route is one send
 // to it, `{ id, interfaceId, name, control, send }`, whose `id` outlives an edit.
 import { EventEmitter } from "node:events";
-import { fires } from "../../protocol/sends.js";
+import * as artnet from "./artnet.js";
+import * as midi from "./midi.js";
 import { createMonitor } from "./monitor.js";
 import * as osc from "./osc.js";
+import * as sacn from "./sacn.js";
 import { realSystem } from "./system.js";
 
-const OUTPUTS = { osc };
+const OUTPUTS = { osc, midi, artnet, sacn };
 
 function readDefinition(interfaceId, { targets = {}, controls }) {
   const uses = new Map();
@@ -57,12 +59,14 @@ export function createOutputs({ hostId, name, saved, onChange, log, system = rea
     }
   }
 
-  function openSender({ key, target }) {
+  /** `old` is the use of the same name before an edit. */
+  function openSender({ key, target }, old) {
     const entry = { uses: [], problem: null };
     entry.sender = OUTPUTS[target.type].open(target, {
       system,
       source: { id: hostId, name },
       saved: unclaimed.get(key),
+      previous: old && { target: old.target, saved: shared.get(old.key).sender.save?.() },
       onChange,
       record: monitor.record,
       feedback: (route, change) =>
@@ -91,7 +95,7 @@ export function createOutputs({ hostId, name, saved, onChange, log, system = rea
       const old = before.get(use.name);
       use.failing = old?.key === use.key && old.failing;
       // New senders open before old ones close, so a port that both use is never let go.
-      if (!shared.has(use.key)) shared.set(use.key, openSender(use));
+      if (!shared.has(use.key)) shared.set(use.key, openSender(use, old));
     }
     const uses = allUses();
     for (const key of new Set([...after, ...before.values()].map((use) => use.key))) {
@@ -115,7 +119,7 @@ export function createOutputs({ hostId, name, saved, onChange, log, system = rea
 
     play(interfaceId, control, touch) {
       for (const { route, key } of interfaces.get(interfaceId)?.plays.get(control.id) ?? []) {
-        if (fires(route.send, touch)) shared.get(key).sender.play(route, touch);
+        shared.get(key).sender.play(route, touch);
       }
     },
 

@@ -1,5 +1,5 @@
 import { encodeOsc } from "../../protocol/osc.js";
-import { oscMessage } from "../../protocol/sends.js";
+import { fires, oscMessage } from "../../protocol/sends.js";
 import { plainHost } from "./hostName.js";
 import { matchFeedback, messagesIn, plainValue } from "./oscFeedback.js";
 import { openLink } from "./udpLink.js";
@@ -78,7 +78,7 @@ export function open({ host, port, listen }, { system, report, record, feedback 
       setGreetings(uses);
     },
     play({ name, send, control }, touch) {
-      if (send.address) transmit(name, oscMessage(send, control, touch));
+      if (send.address && fires(send, touch)) transmit(name, oscMessage(send, control, touch));
     },
     close() {
       setGreetings([]);

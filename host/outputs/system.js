@@ -1,6 +1,8 @@
 // All that the outputs take from the computer. Tests pass their own instead.
 import dgram from "node:dgram";
 import { lookup } from "node:dns";
+import { existsSync } from "node:fs";
+import { createRequire } from "node:module";
 import os from "node:os";
 
 const ADAPTERS_FRESH_MS = 500;
@@ -9,7 +11,16 @@ let adapters = { at: -Infinity, list: {} };
 
 export const realSystem = {
   clock: globalThis,
+  platform: process.platform,
   lookup,
+
+  /** The native library is loaded by the first MIDI target, and costs other users nothing. */
+  createMidiOutput() {
+    const { Output } = createRequire(import.meta.url)("@julusian/midi/lazy");
+    return new Output();
+  },
+
+  mayHaveMidi: () => process.platform !== "linux" || existsSync("/dev/snd/seq"),
 
   /** Takes only IP addresses, so that a packet leaves within the call that sends it. */
   createSocket: (type) =>

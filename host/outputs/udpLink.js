@@ -4,7 +4,7 @@ import { addressOnAdapter, isThisComputer } from "./adapters.js";
 import { followHost } from "./hostName.js";
 import { usePort } from "./localPort.js";
 
-export const CHECK_MS = 1000;
+const CHECK_MS = 1000;
 
 /** How long a packet may wait for the first lookup. Any later, and a cue would be a surprise. */
 const WAIT_MS = 250;

@@ -1,0 +1,100 @@
+// What Art-Net and sACN have in common: one universe, sent as a steady stream of whole frames.
+import { fires } from "../../protocol/sends.js";
+import { createLevels, dmxLevel } from "./dmxLevels.js";
+import { plainHost } from "./hostName.js";
+import { openLink } from "./udpLink.js";
+
+/** DMX carries at most 44 frames a second. */
+const FRAME_MS = 23;
+const IDLE_MS = 800;
+
+/** A change is sent three times, so that one lost packet does not leave a light wrong. */
+const FRAMES_PER_CHANGE = 3;
+
+/**
+ * An sACN receiver drops up to 20 packets whose numbers seem old, as they may after a restart.
+ * At the idle rate that would outlast its 2.5 s of patience, and the stage would go dark.
+ */
+const FRAMES_AT_START = 24;
+
+const describe = ({ route: { send, control }, touch }) =>
+  `channel ${send.channel} at ${dmxLevel(send, control, touch)}`;
+
+export const universeKey = ({ host, port, universe, interface: adapter = "" }) =>
+  `${universe} ${plainHost(host)}:${port} ${adapter.toLowerCase()}`;
+
+/**
+ * `encode(levels, count)` makes the packet that follows `count` others, and `farewell` likewise the
+ * packets that tell receivers that the universe was removed.
+ */
+export function openUniverse(target, context, { encode, farewell = () => [] }) {
+  const { system, saved, previous, onChange, report, record } = context;
+  const { clock } = system;
+  // A universe that an edit aims elsewhere keeps its levels, since the faders still show them.
+  const inherited = previous?.target.universe === target.universe ? previous.saved : undefined;
+  const kept = typeof saved === "string" ? saved : inherited;
+  const levels = createLevels(kept && Buffer.from(kept, "base64"));
+  let touched = typeof saved === "string";
+  let framesOwed = 0;
+  let count = 0;
+  let lastAt = -Infinity;
+  let timer;
+  let closed = false;
+
+  const link = openLink(
+    { host: plainHost(target.host), port: target.port, adapter: target.interface },
+    system,
+    { onProblem: report, onReady: () => touched && hurry(FRAMES_AT_START) },
+  );
+
+  function transmit(frame) {
+    if (link.isReady()) link.send(encode(frame, count++));
+  }
+
+  function tick() {
+    if (closed) return;
+    lastAt = clock.performance.now();
+    if (levels.hasSteps()) framesOwed = Math.max(framesOwed, FRAMES_PER_CHANGE);
+    transmit(levels.nextFrame());
+    framesOwed = Math.max(0, framesOwed - 1);
+    timer = clock.setTimeout(tick, framesOwed ? FRAME_MS : IDLE_MS);
+  }
+
+  function hurry(frames) {
+    const idle = framesOwed === 0;
+    framesOwed = Math.max(framesOwed, frames);
+    if (!idle) return;
+    clock.clearTimeout(timer);
+    const wait = Math.ceil(lastAt + FRAME_MS - clock.performance.now());
+    if (wait > 0) timer = clock.setTimeout(tick, wait);
+    // Not at once: the other channels of this touch (red, green, blue) belong in the same frame.
+    else queueMicrotask(tick);
+  }
+
+  link.start();
+  return {
+    configure: (uses) => levels.configure(uses.flatMap((use) => use.routes)),
+
+    play(route, touch) {
+      if (!fires(route.send, touch)) return;
+      levels.apply(route, touch);
+      hurry(touched ? FRAMES_PER_CHANGE : FRAMES_AT_START);
+      touched = true;
+      record("out", route.name, describe, { route, touch });
+      onChange();
+    },
+
+    save: () => (touched ? Buffer.from(levels.resting).toString("base64") : undefined),
+
+    close({ quitting }) {
+      closed = true;
+      clock.clearTimeout(timer);
+      // Receivers hold the last frame, which must not be one with a button still down.
+      if (framesOwed) transmit(levels.current());
+      if (touched && !quitting && link.isReady()) {
+        farewell(levels.current(), count).forEach(link.send);
+      }
+      return link.close();
+    },
+  };
+}
