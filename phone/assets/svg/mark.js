@@ -1,13 +1,20 @@
+// The mark, as SVG attributes in a square of 100. The logo and the icons are all drawn from it.
 import colors from "../constants/colors.js";
 
 const TRACK = { width: 4, y: 25, height: 50, rx: 2 };
 const CAP = { width: 15, height: 9, rx: 3 };
 
-/**
- * The mark, as rectangles in a square of 100: three faders, lit up to their caps. The logo and the
- * icons are all drawn from it.
- */
-export default [
+export const ring = {
+  cx: 50,
+  cy: 50,
+  r: 48.5,
+  fill: colors.card,
+  stroke: colors.mint,
+  strokeWidth: 2.5,
+};
+
+/** Three faders, lit up to their caps. */
+export const faders = [
   { centre: 30, level: 56 },
   { centre: 50, level: 36 },
   { centre: 70, level: 48 },
