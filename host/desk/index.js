@@ -1,0 +1,64 @@
+import * as z from "zod/mini";
+import { MAX_INTERFACE_BYTES } from "../../protocol/limits.js";
+import { idInPath } from "../../protocol/links.js";
+import { pathOf } from "../../server/http.js";
+import { answerJson, readJson } from "../../server/json.js";
+import { servePage } from "../../server/pages.js";
+import { Refusal } from "../../server/refusal.js";
+import { createEditing } from "./editing.js";
+import { mayUseDesk } from "./guard.js";
+import { watchOverview } from "./overview.js";
+import { listStarters } from "./starters.js";
+
+// One file, and room for the keys around it.
+const MAX_BODY_BYTES = MAX_INTERFACE_BYTES + 4096;
+
+const FILE = z.looseObject({});
+const SAVE = z.object({ file: FILE, version: z.string() });
+const CREATE = z.object({
+  title: z.string(),
+  starter: z.optional(z.string()),
+  copyOf: z.optional(z.string()),
+  file: z.optional(FILE),
+});
+
+async function bodyOf(request, schema) {
+  const body = await readJson(request, MAX_BODY_BYTES);
+  const { error } = schema.safeParse(body);
+  if (!error) return body;
+  throw new Refusal(`The request lacks a valid "${error.issues[0].path[0] ?? "body"}"`);
+}
+
+/** Serves `/desk` and its API under `/desk/api/`. `handle` throws a Refusal. */
+export function createDesk(host) {
+  const overview = watchOverview(host);
+  const editing = createEditing(host);
+
+  const routes = {
+    "GET /overview": overview.read,
+    "GET /messages": () => host.outputs.recent(),
+    "GET /starters": async () => (await listStarters()).map(({ file, ...starter }) => starter),
+    "POST /interfaces": async (request) => editing.create(await bodyOf(request, CREATE)),
+    "GET /interfaces/:id": (request, id) => editing.read(id),
+    "PUT /interfaces/:id": async (request, id) => editing.save(id, await bodyOf(request, SAVE)),
+    "DELETE /interfaces/:id": (request, id) => editing.remove(id),
+  };
+
+  async function handle(request, response) {
+    if (!mayUseDesk(request)) {
+      const where = `${host.secure ? "https" : "http"}://localhost:${host.port}/desk`;
+      throw new Refusal(`The desk opens only on the host's own computer, at ${where}`, 403);
+    }
+    const path = pathOf(request);
+    if (request.method === "GET" && /^\/desk\/?$/.test(path)) {
+      return servePage(request, response, "/_desk/index.html");
+    }
+    const call = /^\/desk\/api(\/.*)$/.exec(path)?.[1] ?? "";
+    const id = idInPath("interfaces", call);
+    const route = routes[`${request.method} ${id ? "/interfaces/:id" : call}`];
+    if (!route) throw new Refusal("Not found", 404);
+    answerJson(response, 200, await route(request, id));
+  }
+
+  return { handle, close: async () => overview.close() };
+}

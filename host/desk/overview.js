@@ -1,0 +1,37 @@
+import { reachableAddresses } from "../network/addresses.js";
+
+/** Gives `read()`, which is all that the publish window shows, and `close()`. */
+export function watchOverview(host) {
+  // Listing adapters can take Windows a tenth of a second, which a show would feel on every poll.
+  let addresses;
+  const findAddresses = () => void (addresses = reachableAddresses(host.bind));
+  findAddresses();
+  host.discovery.on("addresses", findAddresses);
+
+  function read() {
+    const targets = host.outputs.status();
+    return {
+      name: host.name,
+      version: host.version,
+      folder: host.folder,
+      port: host.port,
+      secure: host.secure,
+      tlsNames: host.tlsNames,
+      addresses,
+      uplink: host.uplink.status(),
+      interfaces: host.library.list().map((entry) => ({
+        id: entry.id,
+        title: entry.title,
+        public: entry.public,
+        problem: entry.problem,
+        updatedAt: entry.updatedAt,
+        live: entry.definition !== null,
+        devices: host.stage.deviceCount(entry.id),
+        link: host.uplink.linkFor(entry.id),
+        targets: targets.filter(({ interfaceId }) => interfaceId === entry.id),
+      })),
+    };
+  }
+
+  return { read, close: () => void host.discovery.off("addresses", findAddresses) };
+}
