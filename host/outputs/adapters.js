@@ -1,11 +1,4 @@
-import { BlockList } from "node:net";
-
-function reaches({ cidr }, destination) {
-  const subnet = new BlockList();
-  const [address, bits] = cidr.split("/");
-  subnet.addSubnet(address, Number(bits));
-  return subnet.check(destination);
-}
+import { sharesSubnet } from "../network/adapters.js";
 
 /**
  * `{ address }` to send from, or `{ problem }`. A lighting adapter often has several addresses
@@ -20,7 +13,7 @@ export function addressOnAdapter(adapters, name, destination) {
     return { problem: `The adapter "${name}" is missing or not connected. Connected: ${others}.` };
   }
   const entries = usable(found);
-  const near = entries.find((entry) => entry.cidr && destination && reaches(entry, destination));
+  const near = entries.find((entry) => destination && sharesSubnet(entry, destination));
   return { address: (near ?? entries[0]).address };
 }
 

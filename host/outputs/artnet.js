@@ -1,4 +1,4 @@
-import { openUniverse, universeKey } from "./dmx.js";
+import { describeUniverse, openUniverse, universeKey } from "./dmx.js";
 
 const PORT = 6454;
 const HEADER_BYTES = 18;
@@ -20,6 +20,8 @@ function encodeArtDmx(universe, levels, count) {
 
 const complete = (target) => ({ ...target, port: target.port ?? PORT });
 
+export { describeSend } from "./dmx.js";
+export const describeTarget = (target) => `Art-Net ${describeUniverse(complete(target))}`;
 export const keyOf = (target) => universeKey(complete(target));
 
 export const open = (target, context) =>

@@ -1,6 +1,7 @@
 // What Art-Net and sACN have in common: one universe, sent as a steady stream of whole frames.
+import { overlapRule } from "../../protocol/interfaceFileRules.js";
 import { fires } from "../../protocol/sends.js";
-import { createLevels, dmxLevel } from "./dmxLevels.js";
+import { createLevels, dmxLevel, topOf } from "./dmxLevels.js";
 import { plainHost } from "./hostName.js";
 import { openLink } from "./udpLink.js";
 
@@ -23,6 +24,26 @@ const describe = ({ route: { send, control }, touch }) =>
 export const universeKey = ({ host, port, universe, interface: adapter = "" }) =>
   `${universe} ${plainHost(host)}:${port} ${adapter.toLowerCase()}`;
 
+export const describeUniverse = ({ host, port, universe, interface: adapter }) =>
+  `universe ${universe} to ${host}:${port}${adapter ? `, by adapter "${adapter}"` : ""}`;
+
+export function describeSend(send) {
+  const { channel, bits, range = [0, topOf(send)] } = send;
+  const channels = bits === 16 ? `channels ${channel} and ${channel + 1}` : `channel ${channel}`;
+  return `${channels} at ${range.join("…")}`;
+}
+
+/** A file is checked alone, so only here can the 16-bit pairs of several be compared. */
+export function findOverlap(uses) {
+  const claim = overlapRule();
+  for (const { interfaceId, control, send } of uses.flatMap((use) => use.routes)) {
+    const id = `${interfaceId}/${control.id}`;
+    const [found] = claim(send, { id }, uses[0].target);
+    if (found) return `Control ${JSON.stringify(id)}: ${found[1]}.`;
+  }
+  return null;
+}
+
 /**
  * `encode(levels, count)` makes the packet that follows `count` others, and `farewell` likewise the
  * packets that tell receivers that the universe was removed.
@@ -40,11 +61,20 @@ export function openUniverse(target, context, { encode, farewell = () => [] }) {
   let lastAt = -Infinity;
   let timer;
   let closed = false;
+  const problems = { link: null, overlap: null };
+
+  function note(change) {
+    Object.assign(problems, change);
+    report(problems.link ?? problems.overlap);
+  }
 
   const link = openLink(
     { host: plainHost(target.host), port: target.port, adapter: target.interface },
     system,
-    { onProblem: report, onReady: () => touched && hurry(FRAMES_AT_START) },
+    {
+      onProblem: (problem) => note({ link: problem }),
+      onReady: () => touched && hurry(FRAMES_AT_START),
+    },
   );
 
   function transmit(frame) {
@@ -73,7 +103,10 @@ export function openUniverse(target, context, { encode, farewell = () => [] }) {
 
   link.start();
   return {
-    configure: (uses) => levels.configure(uses.flatMap((use) => use.routes)),
+    configure(uses) {
+      levels.configure(uses.flatMap((use) => use.routes));
+      note({ overlap: findOverlap(uses) });
+    },
 
     play(route, touch) {
       if (!fires(route.send, touch)) return;

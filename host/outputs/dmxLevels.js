@@ -10,8 +10,8 @@ const MAX_STEPS = 44;
 /** With `on`, a button hears only one of its edges, so it sets a level as a fader does. */
 const overrides = ({ control, send }) => isMomentary(control) && (send.on ?? "change") === "change";
 
-export const dmxLevel = (send, control, touch) =>
-  levelOf(send, control, touch, send.bits === 16 ? 0xffff : 0xff);
+export const topOf = (send) => (send.bits === 16 ? 0xffff : 0xff);
+export const dmxLevel = (send, control, touch) => levelOf(send, control, touch, topOf(send));
 
 function bytesOf({ send, control }, touch) {
   const level = dmxLevel(send, control, touch);

@@ -2,8 +2,7 @@ import { isIP } from "node:net";
 
 const RECHECK_MS = 10_000;
 
-/** The same text for the ways in which people write one host. */
-export const plainHost = (host) => host.toLowerCase().replace(/^localhost$/, "127.0.0.1");
+export const plainHost = (host) => (host === "localhost" ? "127.0.0.1" : host);
 
 /**
  * Keeps `address` current without ever making a send wait for the resolver. An address that once
@@ -16,6 +15,8 @@ export function followHost(host, { lookup, clock }, onChange) {
     address: literal ? host : null,
     missing: false,
     refresh() {
+      // A resolver may take half a minute to give up, and the operator should not wait for that.
+      if (dueAt === Infinity) name.missing = !name.address;
       if (clock.performance.now() < dueAt) return;
       dueAt = Infinity;
       lookup(host, { family: 4 }, (error, address) => {

@@ -1,36 +1,14 @@
-// Turns touches into OSC, MIDI and DMX. Each kind of target is one module, of this shape:
-//
-//   keyOf(target)            targets with the same key share one sender
-//   open(target, context)    -> { configure(uses), play(route, touch), close({ quitting }), save? }
-//
-// A use is one interface's target, `{ interfaceId, name, target, routes }`, and a route is one send
-// to it, `{ id, interfaceId, name, control, send }`, whose `id` outlives an edit.
+// Turns touches into OSC, MIDI and DMX, and keeps one sender for each port or universe.
 import { EventEmitter } from "node:events";
-import * as artnet from "./artnet.js";
-import * as midi from "./midi.js";
+import { KINDS, readUses } from "./kinds.js";
 import { createMonitor } from "./monitor.js";
-import * as osc from "./osc.js";
-import * as sacn from "./sacn.js";
 import { realSystem } from "./system.js";
 
-const OUTPUTS = { osc, midi, artnet, sacn };
-
-function readDefinition(interfaceId, { targets = {}, controls }) {
-  const uses = new Map();
-  for (const [name, target] of Object.entries(targets)) {
-    const key = `${target.type} ${OUTPUTS[target.type].keyOf(target)}`;
-    uses.set(name, { interfaceId, name, target, key, routes: [], failing: false });
-  }
-  const plays = new Map();
-  for (const control of controls) {
-    const list = (control.send ?? []).map((send, index) => {
-      const id = JSON.stringify([interfaceId, control.id, index]);
-      const route = { id, interfaceId, name: send.to, control, send };
-      const use = uses.get(send.to);
-      use.routes.push(route);
-      return { route, key: use.key };
-    });
-    plays.set(control.id, list);
+function readDefinition(interfaceId, definition) {
+  const uses = readUses(interfaceId, definition);
+  const plays = new Map(definition.controls.map(({ id }) => [id, []]));
+  for (const { key, routes } of uses.values()) {
+    for (const route of routes) plays.get(route.control.id)[route.index] = { route, key };
   }
   return { uses, plays };
 }
@@ -53,7 +31,7 @@ export function createOutputs({ hostId, name, saved, onChange, log, system = rea
     for (const use of uses) {
       if (use.failing === Boolean(problem)) continue;
       use.failing = Boolean(problem);
-      const subject = `Output "${use.name}" of ${use.interfaceId}`;
+      const subject = `Output ${JSON.stringify(use.name)} of ${use.interfaceId}`;
       if (problem) log.warn(`${subject}: ${problem}`);
       else log.info(`${subject} works again.`);
     }
@@ -62,7 +40,7 @@ export function createOutputs({ hostId, name, saved, onChange, log, system = rea
   /** `old` is the use of the same name before an edit. */
   function openSender({ key, target }, old) {
     const entry = { uses: [], problem: null };
-    entry.sender = OUTPUTS[target.type].open(target, {
+    entry.sender = KINDS[target.type].open(target, {
       system,
       source: { id: hostId, name },
       saved: unclaimed.get(key),

@@ -1,8 +1,8 @@
 // A UDP port of this computer, shared by every target that names it.
 const shared = new WeakMap();
 
-function bindPort(system, { type, port, address }) {
-  const socket = system.createSocket(type);
+function bindPort(system, { port, address }) {
+  const socket = system.createSocket();
   const local = { socket, users: new Set(), bound: false, error: null };
   const changed = () => local.users.forEach((user) => user.onChange());
   socket.on("message", (packet, from) => {
@@ -15,7 +15,7 @@ function bindPort(system, { type, port, address }) {
     changed();
   });
   socket.on("listening", () => {
-    if (type === "udp4") socket.setBroadcast(true);
+    socket.setBroadcast(true);
     if (address) socket.setMulticastInterface(address);
     Object.assign(local, { bound: true, error: null });
     changed();
@@ -36,11 +36,11 @@ function bindPort(system, { type, port, address }) {
  * Without `port`, the user gets a free one to itself. `address` chooses the adapter. The result's
  * `state` is `{ socket, bound, error }`, and `user.onChange` is called when that changes later.
  */
-export function usePort(system, { type, port, address }, user) {
+export function takePort(system, { port, address }, user) {
   if (!shared.has(system)) shared.set(system, new Map());
   const ports = shared.get(system);
-  const key = port ? `${type} ${port}` : user;
-  const state = ports.get(key) ?? bindPort(system, { type, port, address });
+  const key = port ?? user;
+  const state = ports.get(key) ?? bindPort(system, { port, address });
   ports.set(key, state);
   state.users.add(user);
   return {

@@ -7,8 +7,10 @@ const NOTE_ON = 0x90;
 const CONTROL_CHANGE = 0xb0;
 const PROGRAM_CHANGE = 0xc0;
 const PITCH_BEND = 0xe0;
+const MAX_DATA = 0x7f;
+const MAX_BEND = 0x3fff;
 
-export const inHex = (bytes) =>
+const inHex = (bytes) =>
   bytes.map((byte) => byte.toString(16).padStart(2, "0").toUpperCase()).join(" ");
 
 const status = (kind, { channel }) => kind | (channel - 1);
@@ -17,13 +19,24 @@ function messageOf({ send, control }, touch) {
   if (send.bytes) return send.bytes;
   if (send.program !== undefined) return [status(PROGRAM_CHANGE, send), send.program];
   if (send.cc !== undefined) {
-    return [status(CONTROL_CHANGE, send), send.cc, levelOf(send, control, touch, 0x7f)];
+    return [status(CONTROL_CHANGE, send), send.cc, levelOf(send, control, touch, MAX_DATA)];
   }
-  const bend = levelOf(send, control, touch, 0x3fff);
+  const bend = levelOf(send, control, touch, MAX_BEND);
   return [status(PITCH_BEND, send), bend & 0x7f, bend >> 7];
 }
 
 const pitchOf = ({ channel, note }) => `${channel} ${note}`;
+
+export const describeTarget = ({ port, virtual }) =>
+  `MIDI to the ${virtual ? "virtual " : ""}port "${port}"`;
+
+export function describeSend({ channel, cc, note, program, bend, bytes, range }) {
+  if (bytes) return inHex(bytes);
+  if (program !== undefined) return `channel ${channel}, program ${program}`;
+  const span = (range ?? [0, bend ? MAX_BEND : MAX_DATA]).join("…");
+  if (note !== undefined) return `channel ${channel}, note ${note} with velocity ${span}`;
+  return `channel ${channel}, ${bend ? "pitch bend" : `cc ${cc}`} at ${span}`;
+}
 
 export const keyOf = ({ port, virtual }) => `${virtual ? "virtual" : "port"} ${port}`;
 
@@ -74,10 +87,10 @@ export function open(target, { system, report, record }) {
       : (send.axis === 2 ? touch.v2 : touch.v) === control.min;
     if (send.on === "release") {
       if (touch.edge !== "release" || touch.forced) return;
-      startNote(route, levelOf(send, control, { v: control.max, v2: control.max }, 0x7f));
+      startNote(route, levelOf(send, control, { v: control.max, v2: control.max }, MAX_DATA));
       return endNote(route);
     }
-    const velocity = levelOf(send, control, touch, 0x7f);
+    const velocity = levelOf(send, control, touch, MAX_DATA);
     if (atRest || velocity === 0) endNote(route);
     else if (fires(send, touch)) startNote(route, velocity);
   }

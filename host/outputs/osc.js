@@ -1,5 +1,5 @@
 import { encodeOsc } from "../../protocol/osc.js";
-import { fires, oscMessage } from "../../protocol/sends.js";
+import { argsOf, fires, oscMessage, placeholderOf } from "../../protocol/sends.js";
 import { plainHost } from "./hostName.js";
 import { matchFeedback, messagesIn, plainValue } from "./oscFeedback.js";
 import { openLink } from "./udpLink.js";
@@ -18,6 +18,30 @@ const sentValue = (arg) =>
   "f" in arg ? plainValue({ type: "float", value: arg.f }) : (arg.i ?? arg.s ?? arg.bool);
 const describeSent = ({ address, args }) => inWords(address, args.map(sentValue));
 const describeHeard = ({ address, args }) => inWords(address, args.map(plainValue));
+
+export function describeTarget({ host, port, listen, greet = [] }) {
+  const greetings = greet.map(({ address, args = [], everySeconds }) => {
+    const repeat = everySeconds ? `, every ${everySeconds} s` : "";
+    return `greets with ${describeSent({ address, args })}${repeat}`;
+  });
+  const from = listen ? `, from and listening on port ${listen}` : "";
+  return [`OSC to ${host}:${port}${from}`, ...greetings].join("\n");
+}
+
+export function describeSend(send, control) {
+  const [low, high] = [control.min, control.max].map(
+    (v) => oscMessage(send, control, { v, v2: v }).args,
+  );
+  const words = argsOf(send, control).map((arg, index) => {
+    const [type] = Object.keys(arg);
+    const ends = placeholderOf(arg) ? [low[index], high[index]] : [arg];
+    return `${type} ${ends.map((end) => wordFor(end[type])).join("…")}`;
+  });
+  if (control.kind === "label") return `shows the text of ${send.feedback ?? send.address}`;
+  if (!send.address) return [`follows ${send.feedback}`, ...words].join(" ");
+  const follows = send.feedback ? `, follows ${send.feedback}` : "";
+  return [send.address, ...words].join(" ") + follows;
+}
 
 export const keyOf = ({ host, port, listen }) => `${plainHost(host)}:${port} ${listen ?? ""}`;
 

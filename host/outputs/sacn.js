@@ -1,5 +1,5 @@
 // ANSI E1.31 data packets.
-import { openUniverse, universeKey } from "./dmx.js";
+import { describeUniverse, openUniverse, universeKey } from "./dmx.js";
 import { CHANNELS } from "./dmxLevels.js";
 
 const PORT = 5568;
@@ -38,6 +38,8 @@ const complete = (target) => ({
   port: target.port ?? PORT,
 });
 
+export { describeSend } from "./dmx.js";
+export const describeTarget = (target) => `sACN ${describeUniverse(complete(target))}`;
 export const keyOf = (target) => universeKey(complete(target));
 
 export function open(target, context) {

@@ -23,10 +23,9 @@ export const realSystem = {
   mayHaveMidi: () => process.platform !== "linux" || existsSync("/dev/snd/seq"),
 
   /** Takes only IP addresses, so that a packet leaves within the call that sends it. */
-  createSocket: (type) =>
+  createSocket: () =>
     dgram.createSocket({
-      type,
-      ipv6Only: type === "udp6",
+      type: "udp4",
       lookup: (address, family, done) => done(null, address, family),
     }),
 

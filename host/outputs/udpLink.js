@@ -1,13 +1,10 @@
 // The way to one UDP destination. It mends itself as names, adapters and ports come and go.
-import { isIPv6 } from "node:net";
+import { STALE_PRESS_MS } from "../../protocol/timing.js";
 import { addressOnAdapter, isThisComputer } from "./adapters.js";
 import { followHost } from "./hostName.js";
-import { usePort } from "./localPort.js";
+import { takePort } from "./localPort.js";
 
 const CHECK_MS = 1000;
-
-/** How long a packet may wait for the first lookup. Any later, and a cue would be a surprise. */
-const WAIT_MS = 250;
 
 /** Sending must stay free of errors this long to count as mended, or the reports would flap. */
 const MENDED_MS = 2000;
@@ -29,10 +26,9 @@ const causeOf = (error) => CAUSES[error.code] ?? error.message;
  */
 export function openLink({ host, port, listen, adapter }, system, events) {
   const { clock } = system;
-  const type = isIPv6(host) ? "udp6" : "udp4";
   const name = followHost(host, system, update);
   const user = () => ({ onChange: update, onPacket: events.onPacket && receive });
-  const named = listen ? usePort(system, { type, port: listen }, user()) : null;
+  const named = listen ? takePort(system, { port: listen }, user()) : null;
   let spare = null;
   let way = null;
   let from = {};
@@ -56,7 +52,7 @@ export function openLink({ host, port, listen, adapter }, system, events) {
       spare.release();
       spare = null;
     }
-    if (wanted) spare ??= usePort(system, { type, address: from.address }, user());
+    if (wanted) spare ??= takePort(system, { address: from.address }, user());
     return spare ?? named;
   }
 
@@ -82,7 +78,8 @@ export function openLink({ host, port, listen, adapter }, system, events) {
     for (const entry of late) if (isFresh(entry)) send(entry.packet);
   }
 
-  const isFresh = ({ at }) => clock.performance.now() - at <= WAIT_MS;
+  // A packet may wait for the first lookup, but not until its cue would come as a surprise.
+  const isFresh = ({ at }) => clock.performance.now() - at <= STALE_PRESS_MS;
 
   function sent(error) {
     if (--unsent === 0) onDrained?.();
@@ -104,7 +101,7 @@ export function openLink({ host, port, listen, adapter }, system, events) {
   // Connecting a UDP socket asks the routing table and sends nothing.
   function probe() {
     const failed = failure;
-    const trial = usePort(system, { type, address: from.address }, { onChange() {} });
+    const trial = takePort(system, { address: from.address }, { onChange() {} });
     trial.state.socket.connect(port, way.address, (error) => {
       trial.release();
       if (error || failure !== failed) return;

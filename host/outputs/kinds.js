@@ -1,0 +1,31 @@
+// Each kind of target is one module, of this shape:
+//
+//   keyOf(target)                 targets with the same key share one sender
+//   open(target, context)         the sender: { configure(uses), play(route, touch), close, save? }
+//   describeTarget(target)        in words, for `omdc check`
+//   describeSend(send, control)
+import * as artnet from "./artnet.js";
+import * as midi from "./midi.js";
+import * as osc from "./osc.js";
+import * as sacn from "./sacn.js";
+
+export const KINDS = { osc, midi, artnet, sacn };
+
+/**
+ * By name, an interface's uses of its targets: `{ interfaceId, name, target, key, routes }`. A route
+ * is one send, `{ id, index, interfaceId, name, control, send }`, and its `id` outlives an edit.
+ */
+export function readUses(interfaceId, { targets, controls }) {
+  const uses = new Map();
+  for (const [name, target] of Object.entries(targets)) {
+    const key = `${target.type} ${KINDS[target.type].keyOf(target)}`;
+    uses.set(name, { interfaceId, name, target, key, routes: [] });
+  }
+  for (const control of controls) {
+    for (const [index, send] of control.send.entries()) {
+      const id = JSON.stringify([interfaceId, control.id, index]);
+      uses.get(send.to).routes.push({ id, index, interfaceId, name: send.to, control, send });
+    }
+  }
+  return uses;
+}
