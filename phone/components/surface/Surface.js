@@ -1,0 +1,126 @@
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from "react";
+import { Dimensions, StyleSheet, View } from "react-native";
+import { DEFAULT_ASPECT } from "../../../protocol/controls.js";
+import arrange from "./chrome/arrange";
+import HiddenCorner from "./chrome/HiddenCorner";
+import Menu from "./chrome/Menu";
+import Strip from "./chrome/Strip";
+import TurnHint from "./chrome/TurnHint";
+import useDisplay from "./chrome/useDisplay";
+import useHint from "./chrome/useHint";
+import Waiting from "./chrome/Waiting";
+import tick from "./device/haptics";
+import holdBack from "./device/holdBack";
+import holdStill from "./device/holdStill";
+import stayAwake from "./device/stayAwake";
+import Panel from "./panel/Panel";
+
+const MENU_HINT = "Hold the dot for the menu";
+const nothing = () => {};
+
+/**
+ * A session, drawn and playable, filling its parent. The app and the lean page share it, so its web
+ * half imports no router, store, icon font or Reanimated.
+ *
+ * `interfaces` are the host's, as `{ id, title }`, and `onMenu()` is the moment to refresh them.
+ * `actions` are more rows for the menu, as `{ label, run }`. `kiosk` is `{ onUnlock }`.
+ */
+export default function Surface({
+  session,
+  title,
+  interfaces = [],
+  actions = [],
+  kiosk,
+  haptics = true,
+  keepAwake = true,
+  onMenu,
+  onSwitch,
+  onLeave,
+}) {
+  const snapshot = useSyncExternalStore(session.subscribe, session.getSnapshot);
+  // The window is the best guess until the first measurement, which would cost a frame to wait for.
+  const [box, setBox] = useState(() => Dimensions.get("window"));
+  const [menuOpen, setMenuOpen] = useState(false);
+  const [hint, showHint] = useHint();
+  const display = useDisplay(showHint);
+
+  const { layout, state } = snapshot;
+  const live = state === "live";
+  const playable = layout?.controls.length > 0;
+  const name = layout?.title || title;
+  const { rail, strip, panel, turnHint } = arrange(layout?.aspect ?? DEFAULT_ASPECT, box);
+
+  useLayoutEffect(holdStill, []);
+  useEffect(() => (keepAwake ? stayAwake() : undefined), [keepAwake]);
+  // Until there is something to play, going back loses nothing.
+  const guarded = playable || Boolean(kiosk);
+  useEffect(() => {
+    if (!guarded) return;
+    return holdBack(() => {
+      setMenuOpen(false);
+      showHint(MENU_HINT);
+    });
+  }, [guarded, showHint]);
+
+  function openMenu() {
+    if (haptics) tick();
+    setMenuOpen(true);
+    onMenu?.();
+  }
+
+  return (
+    <View style={styles.surface} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
+      {!playable && (
+        <Waiting
+          snapshot={snapshot}
+          title={name}
+          onRetry={session.start}
+          onLeave={kiosk ? null : onLeave}
+        />
+      )}
+      <Strip
+        snapshot={snapshot}
+        title={name}
+        hint={kiosk ? null : hint}
+        rail={rail}
+        room={strip}
+        quiet={Boolean(kiosk)}
+        onRetry={session.start}
+        onMenu={kiosk ? nothing : openMenu}
+        onHint={() => showHint(MENU_HINT)}
+      />
+      {playable && (
+        <View style={[styles.panel, panel, !live && styles.deaf]}>
+          <Panel
+            key={snapshot.id}
+            session={session}
+            controls={layout.controls}
+            width={panel.width}
+            height={panel.height}
+            live={live}
+            onPress={haptics ? tick : nothing}
+          />
+        </View>
+      )}
+      {playable && turnHint && display.canTurn && !kiosk && <TurnHint room={turnHint} />}
+      {kiosk && <HiddenCorner onUnlock={kiosk.onUnlock} />}
+      {menuOpen && (
+        <Menu
+          title={name || "Surface"}
+          detail={snapshot.reason}
+          actions={[{ label: "Reconnect", run: session.start }, ...display.actions(), ...actions]}
+          others={onSwitch ? interfaces.filter(({ id }) => id !== layout?.id) : []}
+          onSwitch={onSwitch}
+          onLeave={onLeave}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: "hidden" },
+  panel: { position: "absolute" },
+  deaf: { opacity: 0.45 },
+});

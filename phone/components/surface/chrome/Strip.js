@@ -1,0 +1,111 @@
+import { StyleSheet, Text, View } from "react-native";
+import colors from "../../../assets/constants/colors";
+import fonts from "../../../assets/styles/fonts";
+import Button from "../../common/Button";
+import { BAR } from "./arrange";
+import Dot from "./Dot";
+import STATES from "./states";
+
+// The strip may not grow over a control, so its words grow only a little with the system's setting.
+const Words = (props) => <Text maxFontSizeMultiplier={1.15} {...props} />;
+
+function Peers({ count }) {
+  const unit = count === 1 ? "device" : "devices";
+  return (
+    <Words style={styles.small}>
+      <Text testID="peer-count" style={styles.count}>
+        {count}
+      </Text>{" "}
+      {unit}
+    </Words>
+  );
+}
+
+/**
+ * The status, beside the panel: as a bar along the top or a rail down the left. With `quiet` it is
+ * empty unless something is wrong.
+ */
+export default function Strip({ snapshot, title, hint, rail, room, quiet, onRetry, ...dot }) {
+  const { state, layout, peerCount, notice } = snapshot;
+  const live = state === "live";
+  // Before there is a layout, the middle of the screen says why.
+  const reason = layout && !live ? snapshot.reason : null;
+  const { word, color } = STATES[state];
+  if (quiet && live && !notice) return null;
+
+  // A bar with no spare room has one line for all of them, so the most urgent wins.
+  const tight = !rail && room.height < 2 * BAR;
+  const lines = tight ? 1 : undefined;
+  const remark = hint ?? reason;
+  const messages = (
+    <>
+      {notice && (
+        <Words role="alert" numberOfLines={lines} ellipsizeMode="head" style={styles.notice}>
+          {notice}
+        </Words>
+      )}
+      {remark && !(tight && notice) && (
+        <Words role="status" numberOfLines={lines} style={styles.small}>
+          {remark}
+        </Words>
+      )}
+    </>
+  );
+  const name = !quiet && Boolean(title) && (
+    <Words numberOfLines={rail ? 3 : 1} style={styles.title}>
+      {title}
+    </Words>
+  );
+  const status = <Words style={[styles.state, { color }]}>{word}</Words>;
+  const peers = live && !quiet && <Peers count={peerCount} />;
+  const retry = state === "failed" && layout && (
+    <Button label="Retry" onPress={onRetry} style={styles.retry} />
+  );
+
+  if (rail) {
+    return (
+      <View style={[styles.strip, room]}>
+        <Dot state={state} {...dot} />
+        <View style={styles.column}>
+          {status}
+          {name}
+          {peers}
+          {retry}
+          {messages}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.strip, { width: room.width, maxHeight: room.height }]}>
+      <View style={styles.bar}>
+        <Dot state={state} {...dot} />
+        <View style={styles.middle}>
+          <View style={styles.heading}>
+            {status}
+            {name}
+          </View>
+          {tight && messages}
+        </View>
+        {peers}
+        {retry}
+      </View>
+      {!tight && <View style={styles.below}>{messages}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: "absolute", left: 0, top: 0, overflow: "hidden" },
+  bar: { height: BAR, paddingRight: 12, flexDirection: "row", alignItems: "center" },
+  middle: { flex: 1, paddingRight: 8 },
+  heading: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+  below: { paddingLeft: BAR, paddingRight: 12, gap: 4 },
+  column: { paddingLeft: 10, paddingRight: 2, gap: 6, alignItems: "flex-start" },
+  state: { ...fonts.bold, fontSize: 12, lineHeight: 18, letterSpacing: -0.2 },
+  title: { ...fonts.regular, flexShrink: 1, fontSize: 14, lineHeight: 18, color: colors.text },
+  small: { ...fonts.regular, fontSize: 12, lineHeight: 16, color: colors.muted },
+  count: { ...fonts.bold, color: colors.text },
+  notice: { ...fonts.bold, fontSize: 12, lineHeight: 16, color: colors.amber },
+  retry: { minHeight: 44, paddingHorizontal: 14 },
+});

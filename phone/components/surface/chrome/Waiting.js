@@ -1,0 +1,47 @@
+import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
+import colors from "../../../assets/constants/colors";
+import sizes from "../../../assets/constants/sizes";
+import text from "../../../assets/styles/text";
+import Button from "../../common/Button";
+
+const ADVICE = "Check that the host is running, and that this device is on its network.";
+
+/** What stands where the controls will be: while the first layout is awaited, or if it has none. */
+export default function Waiting({ snapshot, title, onRetry, onLeave }) {
+  const { state, layout, reason, code } = snapshot;
+  const failed = state === "failed";
+  let heading = title ? `Opening ${title}` : "Opening the interface";
+  // A close code from 4000 up is the server's own refusal, and its reason says all.
+  let detail = reason && !(code >= 4000) && ADVICE;
+  if (layout) {
+    heading = "No controls yet";
+    detail = "Add some to this interface, and they will appear here.";
+  }
+  return (
+    <View style={styles.centre}>
+      {!layout && !failed && <ActivityIndicator size="large" color={colors.mint} />}
+      <Text numberOfLines={3} style={[text.section, styles.words]}>
+        {(!layout && reason) || heading}
+      </Text>
+      {Boolean(detail) && <Text style={[text.hint, styles.words]}>{detail}</Text>}
+      <View style={styles.actions}>
+        {!layout && reason && <Button label="Retry" onPress={onRetry} />}
+        {onLeave && (
+          <Button label={layout || reason ? "Go back" : "Cancel"} tone="quiet" onPress={onLeave} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flex: 1,
+    padding: sizes.gutter,
+    gap: 12,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  words: { maxWidth: 360, textAlign: "center" },
+  actions: { flexDirection: "row", gap: 8, marginTop: 4 },
+});

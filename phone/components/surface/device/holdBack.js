@@ -1,0 +1,10 @@
+import { BackHandler } from "react-native";
+
+/** Calls `onBack` in place of going back, until the function that it gives is called. */
+export default function holdBack(onBack) {
+  const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+    onBack();
+    return true;
+  });
+  return () => listener.remove();
+}

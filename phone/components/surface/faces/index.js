@@ -1,0 +1,54 @@
+// A face is how one control looks at one size, as plain data: `{ style, parts }` (see parts.js).
+// The phone draws it as views and the browser as elements, so the look is written once.
+import { clamp, isPlayable, KINDS } from "../../../../protocol/controls.js";
+import colors from "../../../assets/constants/colors";
+import sizes from "../../../assets/constants/sizes";
+import { button, inert, label, pad, toggle } from "./keys";
+import { fader, slider } from "./linear";
+import { readoutOf } from "./motion";
+import paletteOf from "./palette";
+import { knob, xy } from "./round";
+
+const DRAWINGS = { button, toggle, fader, slider, pad, xy, knob, label };
+
+function digitsOf(control) {
+  const lengthAt = (v) => readoutOf(control, { v, v2: v }).length;
+  return Math.max(lengthAt(control.min), lengthAt(control.max));
+}
+
+function frameOf(control, short, palette) {
+  if (control.kind === "label") return { borderWidth: 0 };
+  const outline = { borderWidth: 1, borderRadius: Math.floor(clamp(short / 7, 0, sizes.radius)) };
+  return isPlayable(control)
+    ? { ...outline, backgroundColor: palette.well, borderColor: palette.edge }
+    : { ...outline, borderStyle: "dashed", borderColor: colors.line };
+}
+
+function draw(control, { width, height }, { plated, grey }) {
+  const known = KINDS.includes(control.kind);
+  const palette = paletteOf(known && !grey ? control.color : colors.muted);
+  const frame = frameOf(control, Math.min(width, height), palette);
+  const inner = { width: width - 2 * frame.borderWidth, height: height - 2 * frame.borderWidth };
+  const upright = control.orientation === "v";
+  const shape = { ...inner, upright, palette, plated, digits: digitsOf(control) };
+  const drawing = known ? DRAWINGS[control.kind] : inert;
+  return {
+    style: { width: Math.max(0, width), height: Math.max(0, height), ...frame },
+    parts: Math.min(inner.width, inner.height) > 1 ? drawing(shape).filter(Boolean) : [],
+  };
+}
+
+/**
+ * Gives `faceOf(control, size, { plated, grey })`, which draws each look once: a big layout is
+ * mostly rows of the same control.
+ */
+export default function createFaces() {
+  const drawn = new Map();
+  return (control, size, options = {}) => {
+    const { kind, color, orientation, min, max, step } = control;
+    const range = `${min} ${max} ${step}`;
+    const key = `${kind} ${orientation} ${range} ${size.width} ${size.height} ${options.plated} ${options.grey} ${color}`;
+    if (!drawn.has(key)) drawn.set(key, draw(control, size, options));
+    return drawn.get(key);
+  };
+}

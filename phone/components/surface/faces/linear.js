@@ -1,0 +1,103 @@
+// Faders and sliders.
+import { clamp } from "../../../../protocol/controls.js";
+import { LEAST_FONT } from "./lettering";
+import { box, gradient, lineHeightOf, nameBlock, nameLine, readoutLine, rules } from "./parts";
+
+/** A box by its place along the travel, from `min`, and across it. */
+function placer({ width, height, upright }) {
+  return (along, across, length, breadth, style, motion) =>
+    upright
+      ? box(across, height - along - length, breadth, length, style, motion)
+      : box(along, across, length, breadth, style, motion);
+}
+
+const extent = ({ width, height, upright }) => (upright ? [height, width] : [width, height]);
+const travel = ({ upright }, pixels) => (upright ? { y: -pixels } : { x: pixels });
+
+function scale(shape, along, across, length, breadth) {
+  if (length < 120 || extent(shape)[1] < 30) return null;
+  const marks = rules(shape.upright ? "bottom" : "right", length, 10, shape.palette.mark);
+  return placer(shape)(along, across, length, breadth, marks);
+}
+
+function uprightWords({ width, height, palette: { text }, digits }) {
+  const size = Math.floor(Math.min(clamp(width * 0.22, 9, 20), height * 0.4, width * 0.6));
+  const line = lineHeightOf(size);
+  const margin = Math.floor(clamp(height * 0.03, 1, 12));
+  const side = width > 40 ? 4 : 1;
+  const room = width - 2 * side;
+  const style = { color: text, textAlign: "center" };
+  const value = height > 3 * line && readoutLine(side, margin, room, size, digits, style);
+  const free = height - 2 * margin - (value ? line : 0);
+  if (width < 28 && free > 2 * width) {
+    // Too narrow for a word, so the name runs up the strip.
+    const turned = { color: text, transform: [{ rotate: "-90deg" }] };
+    const top = height - margin - free / 2 - line / 2;
+    return [value, nameLine((width - free) / 2, top, free, size, turned)];
+  }
+  if (free < 6 * line) return [value, nameLine(side, height - margin - line, room, size, style)];
+  const stacked = { ...style, justifyContent: "flex-end" };
+  return [value, nameBlock(side, height - margin - 3 * line, room, 3 * line, size, stacked)];
+}
+
+function levelWords({ width, height, palette: { text }, digits }, middle = height / 2) {
+  const size = Math.floor(Math.min(clamp(height * 0.26, 9, 20), height * 0.7));
+  const top = middle - lineHeightOf(size) / 2;
+  const margin = Math.floor(clamp(width * 0.04, 2, 16));
+  const valueRoom = width > 9 * size ? Math.ceil(digits * size * 0.66) : 0;
+  const right = { color: text, textAlign: "right" };
+  return [
+    width > 2 * LEAST_FONT &&
+      nameLine(margin, top, width - 2 * margin - valueRoom, size, { color: text }),
+    readoutLine(width - margin - valueRoom, top, valueRoom, size, digits, right),
+  ];
+}
+
+export function fader(shape) {
+  const { upright, palette } = shape;
+  const [length, breadth] = extent(shape);
+  const cap = Math.round(clamp(length * 0.015, 2, 5));
+  const bar = {
+    ...(length < 60
+      ? { backgroundColor: palette.glow }
+      : gradient(upright ? "top" : "right", palette.dim, palette.glow)),
+    borderColor: palette.light,
+    [upright ? "borderTopWidth" : "borderRightWidth"]: cap,
+  };
+  return [
+    placer(shape)(cap - length, 0, length, breadth, bar, travel(shape, length - cap)),
+    scale(shape, 0, 0, length, Math.min(breadth * 0.16, 14)),
+    ...(upright ? uprightWords(shape) : levelWords(shape)),
+  ];
+}
+
+export function slider(shape) {
+  const { upright, palette } = shape;
+  const place = placer(shape);
+  const [length, breadth] = extent(shape);
+  // With room to spare, a level slider's words go above its track, out of the thumb's way.
+  const header = !upright && breadth >= 48 ? Math.min(breadth * 0.4, 40) : 0;
+  const lane = breadth - header;
+  const middle = header + lane / 2;
+  const inset = Math.min(3, lane * 0.1);
+  const long = Math.round(clamp(length * 0.08, 5, 26));
+  const wide = Math.min(lane - 2 * inset, lane * 0.72 + 4, 72);
+  const groove = clamp(Math.round(lane * 0.08), 2, 6);
+  const run = length - long - 2 * inset;
+  const words = upright ? uprightWords(shape) : levelWords(shape, header ? header * 0.6 : middle);
+  const thumb = {
+    backgroundColor: palette.glow,
+    borderColor: palette.light,
+    borderWidth: long > 10 ? 2 : 1,
+    borderRadius: Math.min(6, long / 3),
+  };
+  return [
+    scale(shape, inset + long / 2, middle - wide / 4, run, wide / 2),
+    place(inset + long / 2, middle - groove / 2, run, groove, {
+      backgroundColor: palette.edge,
+      borderRadius: groove / 2,
+    }),
+    place(inset, middle - wide / 2, long, wide, thumb, travel(shape, run)),
+    ...words,
+  ];
+}

@@ -1,0 +1,61 @@
+// What faces are made of. A part is `{ style }` with one of: `motion` (see motion.js), `name` (the
+// room for the control's label), `readout`, `arc` or `parts`. Styles mean the same on every platform.
+import { LEADING, LEAST_FONT, sizeToFit } from "./lettering";
+
+export const box = (left, top, width, height, style, motion) => ({
+  style: { position: "absolute", left, top, width, height, ...style },
+  motion,
+});
+
+export const disc = (x, y, diameter, style, motion) =>
+  box(
+    x - diameter / 2,
+    y - diameter / 2,
+    diameter,
+    diameter,
+    { borderRadius: diameter / 2, ...style },
+    motion,
+  );
+
+export const lineHeightOf = (size) => Math.ceil(size * LEADING);
+
+/** The label on one line. */
+export function nameLine(left, top, width, size, style, motion) {
+  const height = lineHeightOf(size);
+  const line = box(left, top, width, height, { lineHeight: height, ...style }, motion);
+  return size >= LEAST_FONT && { ...line, name: { width, size } };
+}
+
+/** The label on as many lines as fit, in the middle of its box unless `justifyContent` says not. */
+export function nameBlock(left, top, width, height, size, { justifyContent, ...style }, motion) {
+  const name = { width, height, size, wrap: true };
+  const block = box(left, top, width, height, {
+    display: "flex",
+    flexDirection: "column",
+    justifyContent: justifyContent ?? "center",
+  });
+  return size >= LEAST_FONT && { ...block, parts: [{ style, motion, name }] };
+}
+
+/** The value, at a size that fits `digits` characters, so that it does not change as it moves. */
+export function readoutLine(left, top, width, size, digits, style, motion) {
+  const fontSize = Math.min(size, Math.floor(sizeToFit(digits, width)));
+  const height = lineHeightOf(size);
+  const line = box(left, top, width, height, { fontSize, lineHeight: height, ...style }, motion);
+  return fontSize >= LEAST_FONT && { ...line, readout: true };
+}
+
+/** Hairlines that divide a box into equal spaces along "bottom" or "right", as one gradient. */
+export function rules(towards, length, spaces, color) {
+  const percent = (pixels) => `${((pixels / length) * 100).toFixed(3)}%`;
+  const stops = Array.from({ length: spaces - 1 }, (_, index) => {
+    const from = Math.round((length * (index + 1)) / spaces);
+    const [start, end] = [percent(from), percent(from + 1)];
+    return `transparent ${start}, ${color} ${start}, ${color} ${end}, transparent ${end}`;
+  });
+  return { experimental_backgroundImage: `linear-gradient(to ${towards}, ${stops.join(", ")})` };
+}
+
+export const gradient = (towards, from, to) => ({
+  experimental_backgroundImage: `linear-gradient(to ${towards}, ${from}, ${to})`,
+});

@@ -1,0 +1,65 @@
+import { memo, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { isContinuous, isOn, isSwitch } from "../../../../protocol/controls.js";
+import { readoutOf } from "../faces/motion";
+import Parts from "./Parts";
+import { roleOf } from "./roles";
+
+const ADJUST = [{ name: "increment" }, { name: "decrement" }];
+const SECOND_AXIS = [
+  { name: "up", label: "Move up" },
+  { name: "down", label: "Move down" },
+];
+const STEPS = { increment: [1, 0], decrement: [-1, 0], up: [0, 1], down: [0, -1] };
+
+/** A swipe is slower than a key, so on a control without a step it goes further. */
+const SWIPE = 5;
+
+function accessOf(control, shown) {
+  if (isSwitch(control)) {
+    const state = control.kind === "toggle" ? "aria-checked" : "aria-selected";
+    return { [state]: isOn(control, shown.v), accessibilityActions: [{ name: "activate" }] };
+  }
+  if (!isContinuous(control)) return null;
+  return {
+    // The `slider` role is not adjustable on iOS, and native `aria-valuenow` holds only integers.
+    role: undefined,
+    accessibilityRole: "adjustable",
+    "aria-valuetext": readoutOf(control, shown),
+    accessibilityActions: control.kind === "xy" ? [...ADJUST, ...SECOND_AXIS] : ADJUST,
+  };
+}
+
+/** One control on a phone. It renders again for a new label, or once its value has come to rest. */
+function Control({ control, left, top, face, live, cells, fingers }) {
+  const [shown, setShown] = useState(() => cells.shownOf(control));
+  useEffect(() => cells.onRest(control, setShown), [cells, control]);
+
+  function act({ nativeEvent: { actionName } }) {
+    const reach = control.step ? 1 : SWIPE;
+    if (actionName === "activate") fingers.tap(control, 0);
+    else fingers.nudge(control, ...STEPS[actionName].map((steps) => steps * reach));
+    setShown(cells.shownOf(control));
+  }
+
+  return (
+    <View
+      accessible
+      testID={`control-${control.id}`}
+      role={roleOf(control)}
+      aria-label={shown.label || control.id}
+      aria-disabled={!live}
+      onAccessibilityAction={act}
+      {...accessOf(control, shown)}
+      style={[styles.control, face.style, { left, top }]}
+    >
+      <Parts parts={face.parts} control={control} cell={cells.of(control)} label={shown.label} />
+    </View>
+  );
+}
+
+export default memo(Control);
+
+const styles = StyleSheet.create({
+  control: { position: "absolute", overflow: "hidden" },
+});

@@ -1,0 +1,128 @@
+// The browser's way to show a face: elements made once per look and cloned, then moved by direct
+// style writes. A component per control would cost most of a big layout's time to open.
+import { isContinuous, isMomentary, isOn, isPlayable } from "../../../../protocol/controls.js";
+import fonts from "../../../assets/styles/fonts";
+import { fitName, LEADING } from "../faces/lettering";
+import { readoutOf, styleAt } from "../faces/motion";
+import { roleOf } from "./roles";
+
+const SHEET = `
+.omdc-control, .omdc-control * { box-sizing: border-box; border: 0 solid; pointer-events: none }
+.omdc-control { position: absolute; contain: strict; font-family: ${fonts.bold.fontFamily} }
+.omdc-control[tabindex] { pointer-events: auto; cursor: pointer; outline: none }
+.omdc-control:focus-visible { outline: 2px solid white; outline-offset: -2px }
+.omdc-line { white-space: pre; overflow: hidden; text-overflow: ellipsis; font-weight: 700 }
+.omdc-block { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden;
+  overflow-wrap: anywhere; line-height: ${LEADING}; font-weight: 700 }
+.omdc-readout { white-space: pre; font-variant-numeric: tabular-nums }`;
+document.head.appendChild(document.createElement("style")).textContent = SHEET;
+
+const withUnit = (value) => (typeof value === "number" ? `${value}px` : value);
+
+function transformText(steps) {
+  let text = "";
+  for (const step of steps) for (const name in step) text += `${name}(${withUnit(step[name])})`;
+  return text;
+}
+
+function write({ style }, values) {
+  for (const key in values) {
+    const value = values[key];
+    if (key === "transform") style.transform = transformText(value);
+    else if (key === "experimental_backgroundImage") style.backgroundImage = value;
+    else style[key] = key === "opacity" ? value : withUnit(value);
+  }
+}
+
+function drawArc({ arc }) {
+  const create = (tag) => document.createElementNS("http://www.w3.org/2000/svg", tag);
+  const { d, ...paint } = arc;
+  const svg = create("svg");
+  svg.appendChild(create("path")).setAttribute("d", d);
+  write(svg, paint);
+  return svg;
+}
+
+/** Appends parts, and lists those that change by their path of child indexes. */
+function build(parent, parts, path, changing) {
+  parts.forEach((part, index) => {
+    const element = part.arc ? drawArc(part) : document.createElement("div");
+    write(element, part.style);
+    if (part.name) element.className = part.name.wrap ? "omdc-block" : "omdc-line";
+    if (part.readout) element.className = "omdc-readout";
+    if (part.name || part.readout) element.append("");
+    if (part.name || part.readout || part.motion) changing.push({ part, path: [...path, index] });
+    if (part.parts) build(element, part.parts, [...path, index], changing);
+    parent.append(element);
+  });
+}
+
+function templateOf(face, control) {
+  const element = document.createElement("div");
+  const changing = [];
+  element.className = "omdc-control";
+  write(element, face.style);
+  build(element, face.parts, [], changing);
+  if (roleOf(control)) element.setAttribute("role", roleOf(control));
+  if (isPlayable(control)) element.tabIndex = 0;
+  if (isContinuous(control)) {
+    element.setAttribute("aria-valuemin", Math.min(control.min, control.max));
+    element.setAttribute("aria-valuemax", Math.max(control.min, control.max));
+    element.setAttribute(
+      "aria-orientation",
+      control.orientation === "h" ? "horizontal" : "vertical",
+    );
+  }
+  return { element, changing };
+}
+
+const templates = new WeakMap();
+
+/** One control's elements. `show` moves its picture, and `showReadout` rewrites its figures. */
+export default class ControlElement {
+  moving = [];
+
+  constructor(control, face) {
+    if (!templates.has(face)) templates.set(face, templateOf(face, control));
+    const template = templates.get(face);
+    this.control = control;
+    this.element = template.element.cloneNode(true);
+    for (const { part, path } of template.changing) {
+      const element = path.reduce((parent, index) => parent.children[index], this.element);
+      if (part.motion) this.moving.push({ element, motion: part.motion });
+      if (part.name) this.name = { element, room: part.name };
+      if (part.readout) this.readout = element.firstChild;
+    }
+  }
+
+  show(shown) {
+    const { control, element } = this;
+    for (const part of this.moving) write(part.element, styleAt(part.motion, control, shown));
+    if (isContinuous(control)) element.setAttribute("aria-valuenow", shown.v);
+    else if (isPlayable(control)) {
+      const state = isMomentary(control) ? "aria-pressed" : "aria-checked";
+      element.setAttribute(state, isOn(control, shown.v));
+    }
+    if (control.kind === "xy") element.setAttribute("aria-valuetext", readoutOf(control, shown));
+    if (shown.label !== this.shown?.label) this.#rename(shown.label);
+    this.shown = shown;
+  }
+
+  showReadout() {
+    if (!this.readout) return;
+    const text = readoutOf(this.control, this.shown);
+    if (text !== this.text) this.readout.data = this.text = text;
+  }
+
+  #rename(label) {
+    this.element.setAttribute("aria-label", label || this.control.id);
+    if (!this.name) return;
+    const { element, room } = this.name;
+    const { fontSize, lines } = fitName(room, label);
+    element.firstChild.data = label;
+    element.style.fontSize = `${fontSize}px`;
+    if (lines) element.style.webkitLineClamp = lines;
+    // An empty label would leave its plate behind.
+    if (!label || this.shown) element.style.visibility = label ? "" : "hidden";
+  }
+}

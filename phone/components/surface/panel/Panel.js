@@ -1,0 +1,52 @@
+import { useEffect, useLayoutEffect, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Control from "./Control";
+import createCells from "./createCells";
+import createTouches from "./createTouches";
+import placeControls from "./placeControls";
+
+/** The playable area on a phone: one gesture for all fingers, over a view for each control. */
+export default function Panel({ session, controls, width, height, live, onPress }) {
+  const cells = useMemo(() => createCells(session), [session]);
+  const touches = useMemo(() => createTouches(session, cells, onPress), [session, cells, onPress]);
+  const { gesture, fingers } = touches;
+  // iOS has no greyscale filter, so the faces themselves are drawn grey.
+  const placed = useMemo(
+    () => placeControls(controls, { width, height }, !live),
+    [controls, width, height, live],
+  );
+
+  useLayoutEffect(() => cells.follow(), [cells]);
+  useLayoutEffect(
+    () => touches.setScene({ controls, size: { width, height }, live }),
+    [touches, controls, width, height, live],
+  );
+  useEffect(() => {
+    const unsubscribe = session.subscribe(fingers.review);
+    return () => {
+      unsubscribe();
+      fingers.cancelAll();
+    };
+  }, [session, fingers]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={[styles.panel, { width, height }]}>
+        {placed.map((each) => (
+          <Control
+            key={`${each.control.kind} ${each.control.id}`}
+            {...each}
+            live={live}
+            cells={cells}
+            fingers={fingers}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { overflow: "hidden" },
+});

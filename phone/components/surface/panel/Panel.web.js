@@ -1,0 +1,44 @@
+import { useLayoutEffect, useRef } from "react";
+import createFingers from "./createFingers";
+import listen from "./listen.web";
+import placeControls from "./placeControls";
+import showControls from "./showControls.web";
+
+/** The playable area in a browser. React owns only this element; see showControls for the rest. */
+export default function Panel({ session, controls, width, height, live, onPress }) {
+  const panel = useRef();
+  const latest = useRef();
+
+  useLayoutEffect(() => {
+    latest.current = { controls, size: { width, height }, onPress };
+  });
+
+  useLayoutEffect(
+    () => showControls(panel.current, placeControls(controls, { width, height }), session),
+    [session, controls, width, height],
+  );
+
+  useLayoutEffect(() => {
+    const fingers = createFingers(session, { onPress: () => latest.current.onPress() });
+    const listening = new AbortController();
+    const scene = () => latest.current;
+    listen(panel.current, { session, fingers, scene, signal: listening.signal });
+    const unsubscribe = session.subscribe(fingers.review);
+    return () => {
+      listening.abort();
+      unsubscribe();
+      fingers.cancelAll();
+    };
+  }, [session]);
+
+  const style = { position: "relative", contain: "strict", touchAction: "none", width, height };
+  return (
+    <div
+      ref={panel}
+      role="group"
+      aria-label="Controls"
+      aria-disabled={!live}
+      style={{ ...style, filter: live ? "none" : "grayscale(1)" }}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { makeMutable } from "react-native-reanimated";
+import { scheduleOnUI } from "react-native-worklets";
+
+/** React, which tells screen readers the value, hears of it once it has been still for this long. */
+const REST_MS = 200;
+
+/** Writes the session's value, unless a finger other than `finger` is ahead of it on the UI thread. */
+function write(cell, v, v2, finger) {
+  "worklet";
+  const { heldBy } = cell.get();
+  if (!heldBy || heldBy === finger) cell.set({ v, v2, heldBy: 0 });
+}
+
+/** What each control shows on the UI thread: a shared value of `{ v, v2, heldBy }`. */
+export default function createCells(session) {
+  const entries = new Map();
+  const resting = new Map();
+  let timer = null;
+
+  // A control that has just left the layout may still be drawn once more.
+  const shownOf = ({ id, value, value2, label }) =>
+    session.valueOf(id) ?? { v: value, v2: value2, label };
+
+  function entryOf(control) {
+    if (!entries.has(control.id)) {
+      const { v, v2, label } = shownOf(control);
+      entries.set(control.id, { cell: makeMutable({ v, v2, heldBy: 0 }), label });
+    }
+    return entries.get(control.id);
+  }
+
+  function tellRested() {
+    for (const [entry, { shown, at }] of resting) {
+      if (performance.now() - at < REST_MS) continue;
+      resting.delete(entry);
+      entry.onRest?.(shown);
+    }
+    timer = resting.size ? setTimeout(tellRested, REST_MS) : null;
+  }
+
+  function show(id, shown = session.valueOf(id), finger = 0) {
+    const entry = entries.get(id);
+    if (!entry || !shown) return;
+    scheduleOnUI(write, entry.cell, shown.v, shown.v2, finger);
+    if (shown.label !== entry.label) entry.onRest?.(shown);
+    entry.label = shown.label;
+    resting.set(entry, { shown, at: performance.now() });
+    timer ??= setTimeout(tellRested, REST_MS);
+  }
+
+  return {
+    shownOf,
+    of: (control) => entryOf(control).cell,
+
+    /** Calls `listener(shown)` now, for a new label, and when the value has come to rest. */
+    onRest(control, listener) {
+      const entry = entryOf(control);
+      const shown = shownOf(control);
+      entry.onRest = listener;
+      scheduleOnUI(write, entry.cell, shown.v, shown.v2, 0);
+      listener(shown);
+      return () => void (entry.onRest = null);
+    },
+
+    /** The session has caught up with a finger that is gone, and its value shows again. */
+    handBack: (id, finger) => show(id, undefined, finger),
+
+    /** Follows the session until the function that it gives is called. */
+    follow() {
+      const unwatch = session.watch((id, shown) => show(id, shown));
+      return () => {
+        unwatch();
+        clearTimeout(timer);
+        timer = null;
+      };
+    },
+  };
+}

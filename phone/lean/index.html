@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, maximum-scale=1, viewport-fit=cover"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#1f1f1f" />
+    <meta name="mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black" />
+    <title>OSC MIDI DMX Controller</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html {
+        background: #1f1f1f;
+        -webkit-text-size-adjust: 100%;
+      }
+      #root {
+        position: fixed;
+        display: flex;
+        inset: env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom)
+          env(safe-area-inset-left);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This control surface needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

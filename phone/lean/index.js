@@ -1,0 +1,29 @@
+// The page at /i/<id>: the app's Surface and nothing else.
+import connect from "./earlySocket";
+import { createRoot } from "react-dom/client";
+import { idInPath, interfacePath } from "../../protocol/links.js";
+import followLifecycle from "../utils/followLifecycle";
+import createSession from "../utils/session/createSession";
+import socketTransport from "../utils/session/socketTransport";
+import LeanPage from "./LeanPage";
+
+const root = createRoot(document.getElementById("root"));
+const locate = (id) => location.origin.replace("http", "ws") + interfacePath(id);
+const transport = socketTransport({ locate, connect });
+
+function open(interfaceId) {
+  const session = createSession({ transport, interfaceId });
+  session.start();
+  const stopFollowing = followLifecycle(session);
+
+  // In place, since a new page would leave full screen.
+  function switchTo(id) {
+    stopFollowing();
+    session.close();
+    history.replaceState(history.state, "", interfacePath(id));
+    open(id);
+  }
+  root.render(<LeanPage session={session} onSwitch={switchTo} />);
+}
+
+open(idInPath("i", location.pathname));
