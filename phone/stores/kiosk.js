@@ -1,6 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import * as z from "zod/mini";
 import randomHex from "../utils/randomHex";
+import { hostRecord } from "./hosts";
 import createPersistedStore from "./persisted";
 
 export const PIN_DIGITS = { least: 4, most: 8 };
@@ -24,7 +25,7 @@ const useKiosk = createPersistedStore("kiosk", {
     /** Null is the host's first interface. */
     interfaceId: z.nullable(z.string()),
     /** A copy of the saved host, so that the kiosk does not depend on the list of recent ones. */
-    host: z.nullable(z.looseObject({ id: z.string(), address: z.string(), port: z.int() })),
+    host: z.nullable(hostRecord),
     pinHash: z.string(),
     pinSalt: z.string(),
     failedAttempts: z.int(),
@@ -39,7 +40,15 @@ const hash = (salt, pin) => digestStringAsync(CryptoDigestAlgorithm.SHA256, `${s
 export async function startKiosk({ host, interfaceId, pin }) {
   const pinSalt = randomHex(16);
   const pinHash = await hash(pinSalt, pin);
-  await useKiosk.setState({ ...OFF, enabled: true, host, hostId: host.id, interfaceId, pinHash, pinSalt });
+  await useKiosk.setState({
+    ...OFF,
+    enabled: true,
+    host,
+    hostId: host.id,
+    interfaceId,
+    pinHash,
+    pinSalt,
+  });
 }
 
 /** How much longer the PIN pad is locked. */

@@ -1,11 +1,14 @@
 import * as z from "zod/mini";
 import randomHex from "../utils/randomHex";
 import { AXES } from "../utils/sensors/axes";
-import { isSensors } from "../utils/standalone/starters";
+import { controlsOf, isSensors, starterOf } from "../utils/standalone/starters";
+import { toast } from "./overlays";
 import createPersistedStore from "./persisted";
 
 /** Android cannot read back a stored value of over 2 MB, and this many full setups stay under it. */
-export const MAX_SETUPS = 250;
+const MAX_SETUPS = 250;
+
+const USUAL_OSC_PORT = 9000;
 
 const numbers = (...keys) => Object.fromEntries(keys.map((key) => [key, z.number()]));
 
@@ -59,6 +62,13 @@ const changed = (list, id, change) =>
 export const mappingsOf = (setupId) => (state) =>
   state.mappings.filter((each) => each.setupId === setupId);
 
+/** Whether one more setup fits. If not, it tells the user. */
+export function hasRoom() {
+  const room = useSetups.getState().setups.length < MAX_SETUPS;
+  if (!room) toast(`This device keeps at most ${MAX_SETUPS} setups. Delete one first.`);
+  return room;
+}
+
 /** Puts a new setup at the top of the list, and gives it. */
 export function addSetup(draft, itsMappings = isSensors(draft) ? AXES.map(firstMapping) : []) {
   const added = { ...draft, id: randomHex(8), createdAt: Date.now(), updatedAt: Date.now() };
@@ -71,7 +81,7 @@ export function addSetup(draft, itsMappings = isSensors(draft) ? AXES.map(firstM
 }
 
 /** The name, with a number after it if a setup has it already. */
-export function freeName(name) {
+function freeName(name) {
   const taken = new Set(useSetups.getState().setups.map((each) => each.name));
   const stem = name.replace(/ \d+$/, "");
   let free = name;
@@ -79,11 +89,26 @@ export function freeName(name) {
   return free;
 }
 
-export const duplicateSetup = (original) =>
-  addSetup(
-    { ...original, name: freeName(original.name) },
-    mappingsOf(original.id)(useSetups.getState()),
-  );
+/** A setup that is not saved yet. It aims where the newest one does. */
+export function draftSetup(from) {
+  const { templateId, design } = starterOf(from);
+  const [{ targetHost = "", targetPort = USUAL_OSC_PORT } = {}] = useSetups.getState().setups;
+  const { title, aspect } = design;
+  return {
+    name: freeName(title),
+    templateId,
+    targetHost,
+    targetPort,
+    aspect,
+    controls: controlsOf(design),
+  };
+}
+
+export function duplicateSetup(original) {
+  const name = freeName(original.name);
+  addSetup({ ...original, name }, mappingsOf(original.id)(useSetups.getState()));
+  toast(`Duplicated as “${name}”`);
+}
 
 export function updateSetup(id, change) {
   useSetups.setState(({ setups }) => ({

@@ -7,10 +7,12 @@ import xyPad from "../../../templates/xy-pad.json";
 
 const empty = (title) => ({ title, aspect: DEFAULT_ASPECT, controls: [] });
 
-/** What "New" offers. A setup keeps the `templateId` of the one that it came from. */
-export const STARTERS = [
+// What "New" offers. A setup keeps the `templateId` of the one that it came from.
+export const BUILT_IN = [
   { templateId: null, label: "Blank controller", icon: "plus-square", design: empty("Controller") },
   { templateId: "sensors", label: "Sensors", icon: "compass", design: empty("Sensors") },
+];
+export const TEMPLATES = [
   { templateId: "mixer", label: "Mixer 8 faders", icon: "sliders", design: mixer },
   { templateId: "xy-pad", label: "XY pad", icon: "crosshair", design: xyPad },
   { templateId: "drum-pads", label: "Drum pads 4×4", icon: "grid", design: drumPads },
@@ -19,20 +21,14 @@ export const STARTERS = [
 ];
 
 export const starterOf = (templateId) =>
-  STARTERS.find((starter) => starter.templateId === templateId) ?? STARTERS[0];
+  [...BUILT_IN, ...TEMPLATES].find((starter) => starter.templateId === templateId) ?? BUILT_IN[0];
 
 export const isBlank = ({ templateId }) => templateId === null;
 export const isSensors = ({ templateId }) => templateId === "sensors";
 
-/** A setup that is not saved yet. */
-export function draftOf({ templateId, design: { title, aspect, controls } }) {
-  return {
-    name: title,
-    templateId,
-    aspect,
-    controls: controls.map(({ send, ...control }) => ({
-      ...withDefaults(control, aspect),
-      oscAddress: send[0].address,
-    })),
-  };
-}
+/** A template's controls as a setup holds them: each has one address in place of its sends. */
+export const controlsOf = ({ controls, aspect }) =>
+  controls.map(({ send, ...control }) => ({
+    ...withDefaults(control, aspect),
+    oscAddress: send[0].address,
+  }));

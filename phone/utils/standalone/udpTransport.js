@@ -4,7 +4,9 @@ import { oscMessage } from "../../../protocol/sends.js";
 /**
  * A session's transport (see session/socketTransport.js) that stands in for a host: it gives the
  * setup as a layout once the socket is open, sends each touch as OSC, and answers it.
- * `onRest(controls)` gets the controls with their last values whenever a connection ends.
+ *
+ * `rest()` gives up the socket, after what is waiting to be sent, and hands the controls with their
+ * last values to `onRest`. The end of a connection does the same.
  */
 export default function udpTransport({ setup, sender, onRest }) {
   const controls = new Map(setup.controls.map((control) => [control.id, { ...control }]));
@@ -31,13 +33,25 @@ export default function udpTransport({ setup, sender, onRest }) {
 
   const current = () => [...controls.values()].map((control) => ({ ...control }));
 
+  function rest() {
+    sender.close();
+    onRest(current());
+  }
+
   return {
+    rest,
     open({ onMessage, onClose }) {
       let closed = false;
       sender.open().then((opened) => {
         if (closed) return;
         if (!opened) return onClose({ reason: "Cannot open a network socket" });
-        onMessage({ t: "layout", rev: 1, title: setup.name, aspect: setup.aspect, controls: current() });
+        onMessage({
+          t: "layout",
+          rev: 1,
+          title: setup.name,
+          aspect: setup.aspect,
+          controls: current(),
+        });
       });
       return {
         async send(touch) {
@@ -46,8 +60,7 @@ export default function udpTransport({ setup, sender, onRest }) {
         },
         close() {
           closed = true;
-          sender.close();
-          onRest(current());
+          rest();
         },
       };
     },

@@ -1,0 +1,35 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import useHostSession from "../../hooks/useHostSession";
+import { startPinning, stopPinning } from "../../utils/pinning";
+import SurfaceScreen from "../surface/SurfaceScreen";
+import PinPad from "./PinPad";
+
+export default function KioskView({ host, interfaceId }) {
+  const session = useHostSession(host, interfaceId, { forever: true });
+  const [asking, setAsking] = useState(false);
+
+  useEffect(() => {
+    startPinning();
+    return () => void stopPinning();
+  }, []);
+
+  function ask() {
+    // A finger that holds a button is about to be covered.
+    session.suspend();
+    setAsking(true);
+  }
+
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={asking} style={styles.fill}>
+        <SurfaceScreen session={session} kiosk={{ onUnlock: ask }} />
+      </View>
+      {asking && <PinPad onClose={() => setAsking(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { createStore } from "zustand";
+import watchMotion from "../utils/sensors/motion";
+import streamAxes from "../utils/sensors/streamAxes";
+import { senderFor } from "../utils/standalone/udp";
+import useAppActive from "./useAppActive";
+
+/** Faster than this, digits cannot be read. */
+const SHOW_EVERY_MS = 100;
+
+/**
+ * Reads the sensors and sends the enabled axes, only while the screen is in front of the user.
+ * Gives `readings`, a store of `{ axis: value }`, and the ids of the sensors that are `missing`.
+ */
+export default function useSensors({ targetHost, targetPort }, mappings) {
+  const [readings] = useState(() => createStore(() => ({})));
+  const [missing, setMissing] = useState([]);
+  const [focused, active] = [useIsFocused(), useAppActive()];
+  const running = focused && active && Boolean(senderFor);
+  const stream = useRef();
+
+  useEffect(() => {
+    if (!running) return;
+    const sender = senderFor({ targetHost, targetPort });
+    stream.current = streamAxes(mappings, sender);
+    return () => void sender.close();
+  }, [running, targetHost, targetPort, mappings]);
+
+  useEffect(() => {
+    if (!running) return;
+    const latest = {};
+    const showing = setInterval(() => readings.setState(latest), SHOW_EVERY_MS);
+    const stop = watchMotion({
+      onReading(values) {
+        stream.current(values);
+        Object.assign(latest, values);
+      },
+      onMissing: (id) => setMissing((ids) => [...new Set([...ids, id])]),
+    });
+    return () => {
+      stop();
+      clearInterval(showing);
+    };
+  }, [running, readings]);
+
+  return { readings, missing };
+}
