@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import useAppActive from "../../hooks/useAppActive";
 import useHostSession from "../../hooks/useHostSession";
 import { startPinning, stopPinning } from "../../utils/pinning";
 import SurfaceScreen from "../surface/SurfaceScreen";
@@ -9,10 +10,12 @@ export default function KioskView({ host, interfaceId }) {
   const session = useHostSession(host, interfaceId, { forever: true });
   const [asking, setAsking] = useState(false);
 
+  // Asked again on each return, since whoever unpinned the app did not leave the kiosk.
+  const active = useAppActive();
   useEffect(() => {
-    startPinning();
-    return () => void stopPinning();
-  }, []);
+    if (active) startPinning();
+  }, [active]);
+  useEffect(() => () => void stopPinning(), []);
 
   function ask() {
     // A finger that holds a button is about to be covered.

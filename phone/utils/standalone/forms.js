@@ -40,11 +40,16 @@ const differs = (first, second, error) =>
 
 export const portField = parsed(parsePort, PORT_RULE);
 
-function parseTarget(typed) {
-  const { address, port } = parseAddress(typed);
-  // The socket is IPv4, and an OSC target has no scheme or path.
-  return address && !/[[/]/.test(typed) ? { address, port } : null;
-}
+const target = z.pipe(
+  z.string().check(
+    z.superRefine((typed, context) => {
+      // The socket is IPv4, and an OSC target has no scheme or path.
+      const error = /[[/]/.test(typed) ? ADDRESS_RULE : parseAddress(typed).error;
+      if (error) context.addIssue(error);
+    }),
+  ),
+  z.transform(parseAddress),
+);
 
 const control = z
   .object({ id: z.string(), kind: z.string(), label: words(40), oscAddress, min: decimal, max: decimal })
@@ -53,7 +58,7 @@ const control = z
 export const setupForm = z.pipe(
   z.object({
     name: words(60).check(z.minLength(1, "Give it a name")),
-    host: parsed(parseTarget, ADDRESS_RULE),
+    host: target,
     port: portField,
     controls: z.array(control),
   }),
