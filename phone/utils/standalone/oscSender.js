@@ -75,7 +75,10 @@ export default function createOscSender({ createSocket, host, port, onFailure, c
         job.settle?.(true);
       } catch (error) {
         report(error);
-        job.settle?.(false);
+        // A release or a last value that went down with its socket gets one try on a new one.
+        const again = job.message && !job.isPress && !socket && !job.again;
+        if (again) queue.unshift({ ...job, again });
+        else job.settle?.(false);
       }
     }
     working = false;

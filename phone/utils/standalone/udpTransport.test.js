@@ -118,6 +118,16 @@ test("on a dead socket no press is played late, the operator is told, and the re
   expect(await received()).toEqual(["/go f 0", "/go f 1", "/go f 0"]);
 });
 
+test("a button does not stick when the socket dies while it is held", async () => {
+  await start();
+  const finger = session.grab("go");
+  await sender.open();
+  udp.kill();
+  finger.lift();
+  time.tick(1100);
+  expect(await received()).toEqual(["/go f 1", "/go f 0"]);
+});
+
 test("a run of failures is reported once, and a later one again", async () => {
   await start();
   udp.sendError = "Network is unreachable";
