@@ -5,6 +5,7 @@ import { sharesSubnet } from "./adapters.js";
 import { askedFor, goodbyeTo, hostsIn, SERVICE } from "./records.js";
 
 const MDNS_PORT = 5353;
+const MAX_PACKET_BYTES = 9000;
 const ANNOUNCE_AFTER_MS = [0, 1000, 3000];
 const ANSWER_GAP_MS = 250;
 const LEGACY_TTL_SECONDS = 10;
@@ -41,7 +42,7 @@ export function openLink(entry, records, { onHost, onError }) {
 
   mdns.on("packet", (packet, peer) => {
     // Linux hands each socket the multicast of every adapter.
-    if (!sharesSubnet(entry, peer.address)) return;
+    if (!sharesSubnet(entry, peer.address) || peer.size > MAX_PACKET_BYTES) return;
     if (packet.type === "response") return hostsIn(packet, peer.address).forEach(onHost);
     const asked = askedFor(records, packet);
     if (!asked.length) return;
