@@ -1,6 +1,6 @@
 import colors from "../assets/constants/colors";
 
-const ICON = "/icon.png";
+const ICON = "/touch-icon.png";
 
 function link(rel, href) {
   const element = document.querySelector(`link[rel="${rel}"]`) ?? document.createElement("link");
@@ -18,7 +18,7 @@ export default function offerHomeScreen(title) {
     display: "fullscreen",
     background_color: colors.ground,
     theme_color: colors.ground,
-    icons: [{ src: location.origin + ICON, sizes: "512x512", type: "image/png" }],
+    icons: [{ src: location.origin + ICON, sizes: "180x180", type: "image/png" }],
   };
   link(
     "manifest",

@@ -4,7 +4,7 @@ import { LEAST_FONT } from "./lettering";
 import { box, gradient, lineHeightOf, nameBlock, nameLine, readoutLine, rules } from "./parts";
 
 /** A box by its place along the travel, from `min`, and across it. */
-function placer({ width, height, upright }) {
+function placer({ height, upright }) {
   return (along, across, length, breadth, style, motion) =>
     upright
       ? box(across, height - along - length, breadth, length, style, motion)
