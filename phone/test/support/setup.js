@@ -8,3 +8,6 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@react-native-community/netinfo", () => require("./netinfo"));
+jest.mock("react-native-udp", () => require("./udp").library);
+jest.mock("expo-crypto", () => require("./crypto"));
+jest.mock("expo-sensors", () => require("./sensors"));
