@@ -1,0 +1,20 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import addServeCommand from "../host/commands/serve.js";
+import { version } from "../host/version.js";
+import { Refusal } from "../server/refusal.js";
+
+const program = new Command("omdc")
+  .description("Serves control surfaces to phones, and sends their touches as OSC, MIDI and DMX.")
+  .version(version)
+  // The host and the relay both have --port, and each must get its own.
+  .enablePositionalOptions();
+
+for (const addCommand of [addServeCommand]) addCommand(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  program.error(`error: ${error.message}`);
+}

@@ -1,0 +1,178 @@
+import { EventEmitter } from "node:events";
+import { stat } from "node:fs/promises";
+import path from "node:path";
+import { byId, interfaceFiles, normalizeId, readInterfaceBytes } from "./files.js";
+import { createLastGood } from "./lastGood.js";
+import { describeProblems, readInterface } from "./read.js";
+import { watchFolder } from "./watch.js";
+
+// In the middle of a save, a file may be missing or cut short. Bad news has to last this long.
+const CONFIRM_MS = 300;
+
+/** `stamp` differs after any save. */
+async function examine({ id, file }) {
+  const stats = await stat(file).catch(() => null);
+  const stamp = [file, stats?.ino, stats?.size, stats?.mtimeMs, stats?.ctimeMs].join(" ");
+  return { id, file, stamp, updatedAt: stats?.mtime.toISOString() };
+}
+
+async function load(file) {
+  const name = path.basename(file);
+  let bytes;
+  try {
+    bytes = await readInterfaceBytes(file);
+  } catch ({ code }) {
+    return { problem: `${name}: Cannot read the file (${code})`, unread: true };
+  }
+  const { definition, problems } = readInterface(bytes);
+  return definition
+    ? { definition, text: bytes.toString() }
+    : { problem: describeProblems(name, problems) };
+}
+
+/**
+ * The folder's interfaces, kept up to date. An entry is `{ id, title, public, definition, rev,
+ * problem, file, updatedAt }`, where `definition` is the last good one, or null if there never was
+ * one. Emits "change" with the id of one that was added, edited, broken or removed.
+ */
+export async function openLibrary({ folder, stateFolder, log }) {
+  const library = new EventEmitter();
+  const lastGood = createLastGood(stateFolder);
+  const entries = new Map();
+  const stamps = new Map();
+  const doubts = new Map();
+  let folderProblem = null;
+  let rev = 0;
+  let started = false;
+  let closed = false;
+
+  /** The clock keeps it rising where the stored copies are lost. */
+  function nextRev(previous = 0) {
+    rev = Math.max(rev + 1, previous + 1, Math.floor(Date.now() / 1000));
+    return rev;
+  }
+
+  function isConfirmed(id, news) {
+    if (doubts.get(id)?.news !== news) doubts.set(id, { news, since: performance.now() });
+    if (performance.now() - doubts.get(id).since >= CONFIRM_MS) return true;
+    watcher.lookAgain(CONFIRM_MS / 2);
+    return false;
+  }
+
+  function publish(entry) {
+    const { id, definition } = entry;
+    entries.set(id, {
+      ...entry,
+      title: definition?.title || id,
+      public: definition?.public ?? false,
+    });
+    library.emit("change", id);
+  }
+
+  async function takeGood({ id, file, updatedAt }, { definition, text }) {
+    const before = entries.get(id);
+    const copy = before ? undefined : await lastGood.read(id);
+    const unchanged = copy?.text === text;
+    const entry = { id, file, definition, problem: null, updatedAt };
+    publish({ ...entry, rev: unchanged ? copy.rev : nextRev(before?.rev ?? copy?.rev) });
+    if (!unchanged) lastGood.write(id, { text, rev: entries.get(id).rev, updatedAt });
+    if (started) log.info(`${before ? "Reloaded" : "Added"} ${path.basename(file)}.`);
+  }
+
+  async function recall({ id, updatedAt }) {
+    const copy = await lastGood.read(id);
+    const { definition = null } = copy ? readInterface(copy.text) : {};
+    return { definition, rev: copy?.rev, updatedAt: copy?.updatedAt ?? updatedAt };
+  }
+
+  async function takeBroken(found, problem) {
+    const { id, file } = found;
+    if (entries.get(id)?.problem === problem) return;
+    const entry = { ...(entries.get(id) ?? (await recall(found))), id, file, problem };
+    publish(entry);
+    const outcome = entry.definition
+      ? "Its last good version stays live."
+      : "It cannot be opened yet.";
+    log.warn(`${problem}\n${outcome}`);
+  }
+
+  async function refresh(found, urgent) {
+    const { id, file, stamp } = found;
+    if (stamp === stamps.get(id)) return void doubts.delete(id);
+    if (!urgent && doubts.get(id)?.news === stamp && !isConfirmed(id, stamp)) return;
+    const loaded = await load(file);
+    if (loaded.definition) await takeGood(found, loaded);
+    else if (urgent || isConfirmed(id, stamp)) await takeBroken(found, loaded.problem);
+    else return;
+    doubts.delete(id);
+    // Another program may have had it locked, which ends without a trace in the stamp.
+    if (!loaded.unread) stamps.set(id, stamp);
+  }
+
+  function remove({ id, file }) {
+    for (const map of [entries, stamps, doubts]) map.delete(id);
+    lastGood.keepOnly([...entries.keys()]);
+    library.emit("change", id);
+    log.info(`Removed ${path.basename(file)}.`);
+  }
+
+  function complain(problem) {
+    if (problem && problem !== folderProblem) log.warn(problem);
+    folderProblem = problem;
+  }
+
+  async function scan(isUrgent) {
+    if (closed) return;
+    let files;
+    try {
+      files = await interfaceFiles(folder);
+    } catch ({ code }) {
+      return complain(`Cannot read ${folder} (${code}). Its interfaces stay live as they were.`);
+    }
+    const twin = files.find(({ id }, index) => id === files[index - 1]?.id);
+    complain(
+      twin && `${path.basename(twin.file)} is left out: another file has the id “${twin.id}”.`,
+    );
+    const present = new Set();
+    for (const found of await Promise.all(files.map(examine))) {
+      if (!present.has(found.id)) await refresh(found, isUrgent(found.id));
+      present.add(found.id);
+    }
+    for (const entry of entries.values()) {
+      if (!present.has(entry.id) && (isUrgent(entry.id) || isConfirmed(entry.id, "gone")))
+        remove(entry);
+    }
+  }
+
+  let queue = Promise.resolve();
+  function scanInTurn(isUrgent) {
+    queue = queue.then(() => scan(isUrgent)).catch((error) => log.warn(error.stack));
+    return queue;
+  }
+
+  // A share that hangs must not collect a scan for every poll.
+  let waiting = false;
+  const watcher = watchFolder(folder, () => {
+    if (waiting) return;
+    waiting = true;
+    queue.then(() => (waiting = false));
+    scanInTurn(() => false);
+  });
+
+  await scanInTurn(() => true);
+  if (!folderProblem) lastGood.keepOnly([...entries.keys()]);
+  started = true;
+
+  return Object.assign(library, {
+    list: () => [...entries.values()].sort(byId),
+    get: (id) => entries.get(normalizeId(id)),
+    /** Takes in a save or a deletion now, without waiting to see whether it lasts. */
+    reload: (id) => scanInTurn((each) => each === normalizeId(id)),
+    async close() {
+      closed = true;
+      await queue;
+      watcher.close();
+      await lastGood.settled();
+    },
+  });
+}

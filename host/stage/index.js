@@ -1,0 +1,110 @@
+import { MAX_DEVICES } from "../../protocol/limits.js";
+import { CLOSE, parsePhoneMessage } from "../../protocol/messages.js";
+import { PING_MS } from "../../protocol/timing.js";
+import { createRoom } from "./room.js";
+
+const PING = [JSON.stringify({ t: "ping" })];
+const QUITTING = "The host has quit";
+
+/**
+ * The live state of every interface in the library, and the devices that play them. `saved` is what
+ * `save()` gave before a restart, and `onChange` says that it would now differ.
+ */
+export function createStage({ library, outputs, saved, onChange }) {
+  const rooms = new Map();
+  // The values of an interface that is in the folder, but has not loaded since the restart.
+  const unclaimed = new Map(Object.entries(saved ?? {}).filter(([id]) => library.get(id)));
+  let joined = 0;
+  let closed = false;
+
+  function follow(id) {
+    const entry = library.get(id);
+    if (!entry) {
+      unclaimed.delete(id);
+      if (!rooms.has(id)) return;
+      rooms.get(id).close(CLOSE.notFound, "This interface was removed from the host");
+      rooms.delete(id);
+      outputs.unload(id);
+    } else if (entry.definition && entry.rev !== rooms.get(id)?.rev) {
+      if (!rooms.has(id))
+        rooms.set(id, createRoom({ id, outputs, saved: unclaimed.get(id), onChange }));
+      unclaimed.delete(id);
+      Object.assign(rooms.get(id), { rev: entry.rev }).load(entry);
+    }
+    onChange();
+  }
+
+  const hear = (id, controlId, change) => rooms.get(id)?.hear(controlId, change);
+
+  function refusalFor(entry, wanted) {
+    if (closed) return [CLOSE.goingAway, QUITTING];
+    if (!entry && wanted === undefined) return [CLOSE.notFound, "The host has no interfaces"];
+    if (!entry) return [CLOSE.notFound, `The host has no interface “${wanted}”`];
+    if (!entry.definition)
+      return [CLOSE.notFound, "This interface has an error. The host says where"];
+    const count = [...rooms.values()].reduce((sum, { devices }) => sum + devices.size, 0);
+    if (count >= MAX_DEVICES)
+      return [CLOSE.full, `The host is at its limit of ${MAX_DEVICES} devices`];
+    return null;
+  }
+
+  function seat(room, connection) {
+    const pinging = setInterval(() => connection.send(PING), PING_MS);
+    const device = {
+      name: `dev-${++joined}`,
+      batch: false,
+      send: (texts) => connection.send(texts),
+      close(code, reason) {
+        leave();
+        connection.close(code, reason);
+      },
+    };
+
+    function leave() {
+      clearInterval(pinging);
+      if (room.devices.has(device)) room.remove(device);
+    }
+
+    function receive(text) {
+      if (!room.devices.has(device)) return;
+      const { message, error } = parsePhoneMessage(text);
+      if (error) device.close(CLOSE.malformed, `Refused: ${error}`);
+      else if (message?.t === "touch") room.touch(device, message);
+      else if (message?.t === "hello") device.batch = message.batch === true;
+    }
+
+    room.add(device);
+    return { receive, leave };
+  }
+
+  for (const { id } of library.list()) follow(id);
+  library.on("change", follow);
+  outputs.on("feedback", hear);
+
+  return {
+    /**
+     * Seats a connection, `{ send(texts), close(code, reason) }`, at an interface: without an id, the
+     * first. Gives `{ receive(text), leave() }`, or null once it has closed it with the reason.
+     */
+    join(id, connection) {
+      const entry = id === undefined ? library.list().find((it) => it.definition) : library.get(id);
+      const refusal = refusalFor(entry, id);
+      if (!refusal) return seat(rooms.get(entry.id), connection);
+      connection.close(...refusal);
+      return null;
+    },
+
+    deviceCount: (id) => rooms.get(id)?.devices.size ?? 0,
+
+    save: () =>
+      Object.fromEntries([...unclaimed, ...[...rooms].map(([id, room]) => [id, room.save()])]),
+
+    /** Releases every held button. `save()` still answers afterwards. */
+    close() {
+      closed = true;
+      library.off("change", follow);
+      outputs.off("feedback", hear);
+      for (const room of rooms.values()) room.close(CLOSE.goingAway, QUITTING);
+    },
+  };
+}

@@ -1,0 +1,101 @@
+import os from "node:os";
+import { DEFAULT_PORT, isPort } from "../protocol/links.js";
+import { closeServer, createServer, listen } from "../server/http.js";
+import { readTls } from "../server/tls.js";
+import { folderIdentity, openFolder } from "./folder/identity.js";
+import { lockFolder } from "./folder/lock.js";
+import { openState } from "./folder/state.js";
+import { addTemplatesIfEmpty } from "./interfaces/files.js";
+import { openLibrary } from "./interfaces/library.js";
+import { startDiscovery } from "./network/discovery.js";
+import { createOutputs } from "./outputs/index.js";
+import { createStage } from "./stage/index.js";
+import { deskUrl } from "./terminal/addresses.js";
+import { version } from "./version.js";
+import { createAdmission } from "./web/admission.js";
+import { listenFrom } from "./web/port.js";
+import { createRoutes } from "./web/routes.js";
+
+async function prepareFolder(folder, log) {
+  const { id, stateFolder, copied, problem } = await folderIdentity(folder);
+  if (copied) log.info("This folder is a copy, so it has a new host id and is signed out.");
+  if (problem) log.warn(`Cannot store this host's id in ${stateFolder} (${problem.code}).`);
+  try {
+    if (await addTemplatesIfEmpty(folder))
+      log.info("The folder was empty, so it got the templates.");
+  } catch ({ code }) {
+    log.warn(`Cannot copy the templates into ${folder} (${code}).`);
+  }
+  return { id, stateFolder };
+}
+
+/** Gives the port that it listens on, and the one to try first next time. */
+async function takePort(server, { port, bind, log }, remembered) {
+  const first = isPort(remembered) ? remembered : DEFAULT_PORT;
+  if (port) return { port: await listen(server, port, bind), kept: first };
+  const free = await listenFrom(server, { first, bind });
+  if (free !== first) log.info(`Port ${first} is taken, so this host uses ${free} from now on.`);
+  return { port: free, kept: free };
+}
+
+async function assemble(host, options, onClose) {
+  const { folder, bind, log } = host;
+  const tls = readTls(options);
+  Object.assign(host, { secure: Boolean(tls), tlsNames: tls?.names ?? [] });
+  onClose(await lockFolder(folder, () => (host.port ? `Its desk is at ${deskUrl(host)}` : "")));
+  Object.assign(host, await prepareFolder(folder, log));
+
+  const state = await openState(host.stateFolder, log);
+  onClose(state.close);
+  const library = await openLibrary(host);
+  onClose(library.close);
+
+  let desk;
+  const openDesk = () => (desk ??= import("./desk/index.js").then((it) => it.createDesk(host)));
+  const admit = createAdmission({ allowHosts: options.allowHost, certificate: tls?.certificate });
+  const onError = (error) => log.warn(error.stack);
+  const server = createServer({ tls, onError, ...createRoutes(host, { admit, openDesk }) });
+  // Before the outputs, so that a host which cannot start has sent nothing. From here to the end
+  // nothing is awaited, so no request finds a part missing.
+  const { port, kept } = await takePort(server, { ...options, bind, log }, state.saved.port);
+  onClose(() => closeServer(server));
+
+  const onChange = state.touch;
+  const { id: hostId, name } = host;
+  const outputs = createOutputs({ hostId, name, saved: state.saved.outputs, onChange, log });
+  onClose(() => outputs.close());
+  const stage = createStage({ library, outputs, saved: state.saved.values, onChange });
+  Object.assign(host, { port, library, outputs, stage });
+  state.keep(() => ({ port: kept, values: stage.save(), outputs: outputs.save() }));
+
+  host.discovery = startDiscovery(host, { enabled: options.discovery });
+  onClose(() => host.discovery.close());
+  onClose(async () => (await desk)?.close());
+  onClose(stage.close);
+}
+
+/**
+ * Starts a host with the command's options and a `log`. Throws a Refusal if it cannot, and then
+ * leaves nothing open. `close()` releases held buttons first, and saves the state last.
+ */
+export async function startHost(options) {
+  const { bind, log, name = os.hostname().split(".")[0] } = options;
+  const closers = [];
+  async function close() {
+    while (closers.length) {
+      try {
+        await closers.pop()();
+      } catch (error) {
+        log.warn(error.stack);
+      }
+    }
+  }
+  const host = { name, version, bind, log, close, folder: await openFolder(options.folder) };
+  try {
+    await assemble(host, options, (closer) => closers.push(closer));
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return host;
+}

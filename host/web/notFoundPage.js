@@ -1,0 +1,62 @@
+import { interfacePath } from "../../protocol/links.js";
+
+const escape = (text) => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+const font = (weight) =>
+  `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url(/_fonts/inter-${weight}.woff2) }`;
+
+const STYLE = `
+${font(400)}
+${font(700)}
+* { box-sizing: border-box; margin: 0 }
+body { background: #1f1f1f; color: #fff; font: 14px/1.5 Inter, system-ui, sans-serif; overflow-wrap: anywhere }
+main { max-width: 520px; margin: auto; padding: clamp(24px, 10vh, 96px) 16px 32px }
+h1 { font-size: 24px; line-height: 1.25; margin: 4px 0 8px }
+h2 { font-size: 16px; margin: 32px 0 12px }
+p, small { color: #b4b7ba; font-size: 14px }
+.host { color: #64ffda; font-weight: 700 }
+ul { list-style: none; padding: 0; display: grid; gap: 8px }
+li a { display: flex; align-items: center; gap: 16px; padding: 12px 16px; border-radius: 8px; background: #272829; color: inherit; text-decoration: none }
+li a:hover, li a:active { background: #333537 }
+li span { flex: 1; display: grid }
+li b { font-size: 16px }
+li a::after { content: ""; flex: none; width: 10px; height: 10px; margin-right: 4px; border: solid #64ffda; border-width: 2px 2px 0 0; rotate: 45deg }
+a:focus-visible { outline: 2px solid #64ffda; outline-offset: 2px }
+.app { display: inline-block; margin-top: 16px; padding: 12px 0; color: #64ffda; font-weight: 700 }`;
+
+const card = ({ id, title }) =>
+  `<li><a href="${escape(interfacePath(id))}"><span><b>${escape(title)}</b><small>/i/${escape(id)}</small></span></a></li>`;
+
+/** What `/i/<id>` shows for an id that is unknown or, if `broken`, whose file has never loaded. */
+export function notFoundPage({ hostName, id, broken, interfaces }) {
+  const name = `“${escape(id.length > 80 ? `${id.slice(0, 80)}…` : id)}”`;
+  const [heading, explanation] = broken
+    ? [
+        "This interface has an error",
+        `The file of ${name} does not load. The computer says where and why.`,
+      ]
+    : [
+        "No such interface",
+        `This computer has nothing called ${name}. It may have been renamed or removed.`,
+      ];
+  const choices = interfaces.length
+    ? `<h2>Open one of these</h2><ul>${interfaces.map(card).join("")}</ul>`
+    : "<h2>Nothing to open yet</h2><p>Make an interface in the designer on the computer, then reload this page.</p>";
+  return `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="dark">
+<meta name="theme-color" content="#1f1f1f">
+<link rel="icon" href="data:,">
+<title>${heading}</title>
+<style>${STYLE}</style>
+<main>
+<p class="host">${escape(hostName)}</p>
+<h1>${heading}</h1>
+<p>${explanation}</p>
+${choices}
+<a class="app" href="/">Find another computer</a>
+</main>
+</html>`;
+}
