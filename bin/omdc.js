@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import addCheckCommand from "../host/commands/check.js";
 import addServeCommand from "../host/commands/serve.js";
 import { version } from "../host/version.js";
 import { Refusal } from "../server/refusal.js";
@@ -10,7 +11,7 @@ const program = new Command("omdc")
   // The host and the relay both have --port, and each must get its own.
   .enablePositionalOptions();
 
-for (const addCommand of [addServeCommand]) addCommand(program);
+for (const addCommand of [addServeCommand, addCheckCommand]) addCommand(program);
 
 try {
   await program.parseAsync();
