@@ -10,6 +10,7 @@ export function newId(title, fileNames) {
   const words = title
     .normalize("NFKD")
     .replace(/\p{Mark}/gu, "")
+    .toUpperCase() // Which spells out ß.
     .toLowerCase()
     .match(/[a-z\d]+/g);
   const stem = words?.join("-").slice(0, LONGEST).replace(/-$/, "") ?? "interface";

@@ -14,6 +14,7 @@ export function watchOverview(host) {
       name: host.name,
       version: host.version,
       folder: host.folder,
+      bind: host.bind,
       port: host.port,
       secure: host.secure,
       tlsNames: host.tlsNames,

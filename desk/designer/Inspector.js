@@ -1,0 +1,30 @@
+import useDraft from "./draft";
+import ControlPanel from "./forms/ControlPanel";
+import InterfacePanel from "./forms/InterfacePanel";
+import TargetsPanel from "./forms/TargetsPanel";
+
+const PANELS = { Control: ControlPanel, Targets: TargetsPanel, Interface: InterfacePanel };
+
+export default function Inspector() {
+  const panel = useDraft((state) => state.panel);
+  const Panel = PANELS[panel];
+  return (
+    <aside className="inspector">
+      <div className="tabs" role="tablist">
+        {Object.keys(PANELS).map((name) => (
+          <button
+            key={name}
+            role="tab"
+            aria-selected={name === panel}
+            onClick={() => useDraft.setState({ panel: name })}
+          >
+            {name}
+          </button>
+        ))}
+      </div>
+      <div key={panel} className="stack" role="tabpanel" aria-label={panel}>
+        <Panel />
+      </div>
+    </aside>
+  );
+}

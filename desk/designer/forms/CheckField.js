@@ -1,0 +1,15 @@
+import { setAt } from "../draft";
+import { useValueAt } from "./Field";
+
+export default function CheckField({ path, label }) {
+  return (
+    <label className="check wide">
+      <input
+        type="checkbox"
+        checked={useValueAt(path) === true}
+        onChange={({ target }) => setAt(path, target.checked || undefined)}
+      />
+      {label}
+    </label>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { setAt } from "../draft";
+import Field, { useProblemAt, useValueAt } from "./Field";
+
+const asText = (value) => ({ value });
+
+/**
+ * Edits the value at `path`, which `read` makes from text and `show` turns back. An empty field sets
+ * `empty`, by default removing the key. Text that cannot be read goes into the draft as it is, where
+ * it blocks saving and is still there after a visit to another form.
+ */
+export default function TextField({
+  path,
+  label,
+  wide,
+  read = asText,
+  show = String,
+  empty,
+  write = (value, options) => setAt(path, value, options),
+  ...input
+}) {
+  const value = useValueAt(path);
+  const problem = useProblemAt(path);
+  // What was typed is shown for as long as it stands for the value: "0," must not turn into "0".
+  const [typed, setTyped] = useState(null);
+  const isRaw = typeof value === "string";
+  const shown = isRaw ? value : value === undefined ? "" : show(value);
+
+  function change({ target: { value: text } }) {
+    const next = text === "" ? empty : (read(text).value ?? text);
+    setTyped({ text, value: next });
+    write(next, { gesture: JSON.stringify(path) });
+  }
+
+  return (
+    <Field label={label} wide={wide} error={(isRaw && read(value).error) || problem}>
+      {(ties) => (
+        <input
+          {...ties}
+          {...input}
+          autoComplete="off"
+          spellCheck={false}
+          value={typed && typed.value === value ? typed.text : shown}
+          onInput={change}
+          onBlur={() => setTyped(null)}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** For addresses and names, where a space that was pasted along is never meant. */
+export const trimmed = (text) => ({ value: text.trim() });

@@ -1,0 +1,122 @@
+// Each edit takes an interface file as it was written, without defaults, and gives a changed copy.
+import { DEFAULT_ASPECT } from "../../../protocol/controls.js";
+import { FILE } from "../../../protocol/interfaceFileSchema.js";
+import { freePlace, sizeOnGrid } from "./grid.js";
+import { setIn } from "./paths.js";
+
+const FIRST_SIZES = {
+  button: [0.19, 0.2],
+  toggle: [0.19, 0.2],
+  fader: [0.12, 0.6],
+  slider: [0.38, 0.15],
+  pad: [0.16, 0.25],
+  xy: [0.38, 0.6],
+  knob: [0.16, 0.3],
+  label: [0.25, 0.1],
+};
+
+// Every new target starts on this computer, so that nothing reaches a rig until it is aimed there.
+const FIRST_TARGETS = {
+  osc: { host: "127.0.0.1", port: 9000 },
+  midi: {},
+  artnet: { host: "127.0.0.1", universe: 0 },
+  sacn: { host: "127.0.0.1", universe: 1 },
+};
+
+export const targetsOf = (file) => file.targets ?? {};
+export const aspectOf = ({ aspect }) => FILE.shape.aspect.safeParse(aspect).data ?? DEFAULT_ASPECT;
+
+/** Art-Net and sACN take the same sends. */
+export const familyOf = ({ type }) => (type === "artnet" || type === "sacn" ? "dmx" : type);
+
+function unusedName(name, taken) {
+  const stem = name.replace(/\d+$/, "");
+  let n = 1;
+  while (taken.has(`${stem}${n}`)) n++;
+  return `${stem}${n}`;
+}
+
+function append(file, control, grid) {
+  const { controls } = file;
+  const id = unusedName(control.id ?? control.kind, new Set(controls.map((other) => other.id)));
+  const placed = { id, ...control, ...freePlace(control, controls, grid) };
+  return { ...file, controls: [...controls, { ...placed, id }] };
+}
+
+export function addControl(file, kind, grid) {
+  const control = { kind, x: 0, y: 0, ...sizeOnGrid(FIRST_SIZES[kind], grid) };
+  return append(file, kind === "label" ? { ...control, label: "Label" } : control, grid);
+}
+
+export const duplicateControl = (file, index, grid) => append(file, file.controls[index], grid);
+
+/** Later controls lie on top. */
+export function restack(file, from, to) {
+  const controls = file.controls.toSpliced(from, 1).toSpliced(to, 0, file.controls[from]);
+  return { ...file, controls };
+}
+
+function firstSend(control, to, target) {
+  const address = `/${(control.id ?? control.kind).replace(/[^\w-]/g, "_")}`;
+  if (control.kind === "label") return { to, feedback: address };
+  // A MIDI number or DMX channel is left for the user: a guess would move something on stage.
+  return { to, ...{ osc: { address }, midi: { channel: 1, cc: "" }, dmx: {} }[familyOf(target)] };
+}
+
+export function addSend(file, index) {
+  const control = file.controls[index];
+  const sends = control.send ?? [];
+  const to = sends.at(-1)?.to ?? Object.keys(file.targets)[0];
+  const send = firstSend(control, to, file.targets[to]);
+  return setIn(file, ["controls", index, "send"], [...sends, send]);
+}
+
+function reaim(control, send, before, to, after) {
+  if (familyOf(before) === familyOf(after)) return { ...send, to };
+  const kept = ["on", "axis"].filter((key) => key in send).map((key) => [key, send[key]]);
+  return { ...firstSend(control, to, after), ...Object.fromEntries(kept) };
+}
+
+/** Points one send at another target. */
+export function aimSend(file, index, position, to) {
+  const control = file.controls[index];
+  const send = control.send[position];
+  const aimed = reaim(control, send, file.targets[send.to], to, file.targets[to]);
+  return setIn(file, ["controls", index, "send", position], aimed);
+}
+
+const sendsTo = (control, name) => control.send?.some(({ to }) => to === name);
+
+export const usersOf = (file, name) => file.controls.filter((c) => sendsTo(c, name)).length;
+
+/** Replaces each send to that target with the list that `change` gives. */
+function withSendsTo(file, name, change) {
+  const controls = file.controls.map((control) => {
+    if (!sendsTo(control, name)) return control;
+    const sends = control.send.flatMap((send) => (send.to === name ? change(send, control) : send));
+    return setIn(control, ["send"], sends.length ? sends : undefined);
+  });
+  return { ...file, controls };
+}
+
+export function addTarget(file, type) {
+  const name = unusedName(type, new Set(Object.keys(targetsOf(file))));
+  return setIn(file, ["targets", name], { type, ...FIRST_TARGETS[type] });
+}
+
+export function renameTarget(file, name, to) {
+  const targets = Object.entries(file.targets).map(([key, t]) => [key === name ? to : key, t]);
+  const renamed = { ...file, targets: Object.fromEntries(targets) };
+  return withSendsTo(renamed, name, (send) => ({ ...send, to }));
+}
+
+export function retypeTarget(file, name, type) {
+  const before = file.targets[name];
+  const after = { type, ...FIRST_TARGETS[type] };
+  return withSendsTo(setIn(file, ["targets", name], after), name, (send, control) =>
+    reaim(control, send, before, name, after),
+  );
+}
+
+export const removeTarget = (file, name) =>
+  withSendsTo(setIn(file, ["targets", name], undefined), name, () => []);

@@ -1,0 +1,25 @@
+const NUMBER = /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d+)?$/i;
+const COMMA_THOUSANDS = /^[-+]?[1-9]\d{0,2},\d{3}$/;
+const DOT_THOUSANDS = /^[-+]?[1-9]\d{0,2}\.\d{3}$/;
+
+/** A number as people type it, with either decimal mark: `{ value }` or `{ error }`. */
+export function readNumber(typed, { whole } = {}) {
+  const text = typed.normalize("NFKC").replace("−", "-").trim();
+  const value = Number(text.replace(",", "."));
+  if (!NUMBER.test(text) || !Number.isFinite(value)) return { error: "Must be a number" };
+  if (COMMA_THOUSANDS.test(text) || (whole && DOT_THOUSANDS.test(text))) {
+    return { error: `Could mean ${text.replace(/[.,]/, "")} or ${value}: type one of those` };
+  }
+  return { value };
+}
+
+/** MIDI bytes in hexadecimal, as manuals print them: `{ value }` or `{ error }`. */
+export function readBytes(typed) {
+  const bytes = typed.split(/[\s,]+/).filter(Boolean);
+  const digits = bytes.map((byte) => /^(?:0x)?([\da-f]{1,2})h?$/i.exec(byte)?.[1]);
+  if (digits.includes(undefined)) return { error: "Must be hexadecimal bytes, like F0 7F 01 F7" };
+  return { value: digits.map((byte) => parseInt(byte, 16)) };
+}
+
+export const showBytes = (bytes) =>
+  bytes.map((byte) => byte.toString(16).toUpperCase().padStart(2, "0")).join(" ");

@@ -1,0 +1,83 @@
+// What passes between the draft and the file on disk. No failure here touches the user's edits.
+import { confirm, toast } from "../../phone/stores/overlays";
+import { callHost, fileOf } from "../api";
+import { counted } from "../common/words";
+import useDraft, { adopt, check, isEdited, reveal } from "./draft";
+
+const { getState, setState } = useDraft;
+
+const isConflict = ({ status }) => status === 409 || status === 404;
+
+/** Follows the disk while nothing is edited, and otherwise warns before Save would be refused. */
+export async function compareWithDisk() {
+  const { id, version } = getState();
+  const outdated = () => getState().id !== id || getState().version !== version;
+  try {
+    const onDisk = await callHost("GET", fileOf(id));
+    if (outdated() || getState().saving) return;
+    if (onDisk.version === version) setState({ conflict: null, failure: null });
+    else if (!isEdited(getState())) adopt(onDisk);
+    else setState({ conflict: "The file was changed by something else while you were editing." });
+  } catch (error) {
+    if (outdated()) return;
+    const field = getState().file && error.status ? "conflict" : "failure";
+    setState({ [field]: error.message });
+  }
+}
+
+async function send(request) {
+  // A name takes effect when its field is left.
+  const focused = document.activeElement;
+  focused.blur();
+  focused.focus();
+  const problems = check();
+  if (problems.length) {
+    reveal(problems[0]);
+    toast(`Not saved: mend ${counted(problems.length, "problem")} first`);
+    return undefined;
+  }
+  setState({ saving: true, failure: null });
+  try {
+    return await request(getState());
+  } catch (error) {
+    setState({ [isConflict(error) ? "conflict" : "failure"]: error.message });
+    toast("Not saved");
+    return undefined;
+  } finally {
+    setState({ saving: false });
+  }
+}
+
+export async function save() {
+  if (getState().saving) return;
+  await send(async ({ id, file, version }) => {
+    const answer = await callHost("PUT", fileOf(id), { file, version });
+    if (getState().id !== id) return;
+    setState({ saved: file, version: answer.version, conflict: null, gesture: null });
+    toast("Saved. Every phone shows it now.");
+  });
+}
+
+/** Resolves to the id of the new interface, if there is one. */
+export const saveAsCopy = () =>
+  send(async ({ id, file }) => {
+    const copy = await callHost("POST", "interfaces", { title: `${file.title ?? id} copy`, file });
+    setState({ saved: file });
+    return copy.id;
+  });
+
+export const mayLoseEdits = async () =>
+  !isEdited(getState()) ||
+  confirm({
+    title: "Discard your edits?",
+    detail: "What you changed since the last save will be lost.",
+    accept: "Discard",
+    decline: "Keep editing",
+  });
+
+export async function discard() {
+  if (!(await mayLoseEdits())) return;
+  const { saved, version } = getState();
+  adopt({ file: saved, version });
+  await compareWithDisk();
+}

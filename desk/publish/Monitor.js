@@ -1,0 +1,40 @@
+import { useState } from "react";
+import usePoll from "../usePoll";
+
+const clock = new Intl.DateTimeFormat(undefined, {
+  hour: "2-digit",
+  minute: "2-digit",
+  second: "2-digit",
+  fractionalSecondDigits: 3,
+  hourCycle: "h23",
+});
+
+export default function Monitor() {
+  const { answer } = usePoll("messages");
+  const [held, setHeld] = useState(null);
+  const messages = held ?? answer ?? [];
+  return (
+    <section className="card stack monitor" aria-label="Monitor">
+      <div className="row spread">
+        <h2>Monitor</h2>
+        <button className="quiet" onClick={() => setHeld(held ? null : messages)}>
+          {held ? "Resume" : "Pause"}
+        </button>
+      </div>
+      {messages.length === 0 ? (
+        <p className="hint">No messages yet. Touch a control to see what it sends.</p>
+      ) : (
+        <ol tabIndex={0} aria-label="Latest messages, newest first">
+          {messages.toReversed().map(({ at, direction, target, text }, index) => (
+            <li key={index}>
+              <span className="hint">
+                {clock.format(at)} <b className={direction}>{direction}</b> {target}
+              </span>{" "}
+              <span>{text}</span>
+            </li>
+          ))}
+        </ol>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,23 @@
+import Status from "../common/Status";
+
+/** Shown only once remote links are wanted, so that local use never hears of an account. */
+export default function Uplink({ uplink: { state, server, user, problem } }) {
+  const [tone, words] = {
+    "signed-out": ["", "Not signed in to a relay"],
+    connecting: ["amber", `Connecting to ${server}`],
+    online: ["mint", `Online at ${server} as ${user}`],
+    refused: ["red", `Refused by ${server}`],
+  }[state];
+  return (
+    <section className="card stack" aria-label="Remote links">
+      <h2>Remote links</h2>
+      <Status tone={tone}>{words}</Status>
+      {problem && <p className="hint">{problem}</p>}
+      {(state === "signed-out" || state === "refused") && (
+        <p className="hint">
+          A public interface gets its link once you run <code>omdc login URL --user NAME</code>.
+        </p>
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,115 @@
+.publish {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 380px;
+  align-items: start;
+  gap: 12px;
+
+  & aside {
+    position: sticky;
+    top: var(--gutter);
+    max-height: calc(100vh - 2 * var(--gutter));
+    overflow: auto;
+  }
+
+  @media (width < 960px) {
+    grid-template-columns: minmax(0, 1fr);
+
+    & aside {
+      position: static;
+      max-height: none;
+    }
+  }
+}
+
+.published {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: var(--gutter);
+
+  & > .stack {
+    flex: 1 1 260px;
+    gap: 8px;
+  }
+  & .actions {
+    margin-top: auto;
+  }
+  & .switch {
+    margin-left: auto;
+  }
+  &.remote {
+    padding-top: 12px;
+    border-top: 1px solid var(--line);
+  }
+}
+
+/* Black on white whatever the theme: many scanners cannot read a code in reverse. */
+.qr {
+  display: block;
+  margin: auto;
+  border-radius: var(--radius);
+  background: #fff;
+  fill: #000;
+  shape-rendering: crispEdges;
+  forced-color-adjust: none;
+}
+
+button.zoom {
+  align-self: start;
+  padding: 0;
+  cursor: zoom-in;
+}
+
+.address {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+
+  & a {
+    color: var(--text);
+    font-size: 16px;
+  }
+}
+
+.large-address {
+  font-size: 20px;
+  line-height: 28px;
+  text-align: center;
+}
+
+.adapter .hint {
+  margin-left: 4px;
+}
+
+summary {
+  color: var(--muted);
+  cursor: pointer;
+
+  & + ul {
+    padding: 8px 0 0 20px;
+  }
+}
+
+.monitor {
+  gap: 4px;
+  padding-top: 8px;
+
+  & ol {
+    max-height: 320px;
+    padding: 0;
+    overflow: auto;
+    font-size: 12px;
+    font-variant-numeric: tabular-nums;
+    list-style: none;
+  }
+  & li {
+    padding-left: 12px;
+    text-indent: -12px;
+  }
+  & .out {
+    color: var(--mint);
+  }
+  & .in {
+    color: var(--amber);
+  }
+}
