@@ -1,6 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { createStore } from "zustand";
+import stayAwake from "../components/surface/device/stayAwake";
+import usePreferences from "../stores/preferences";
 import watchMotion from "../utils/sensors/motion";
 import streamAxes from "../utils/sensors/streamAxes";
 import { senderFor } from "../utils/standalone/udp";
@@ -43,6 +45,10 @@ export default function useSensors({ targetHost, targetPort }, mappings) {
       clearInterval(showing);
     };
   }, [running, readings]);
+
+  // Nobody touches a phone that is being tilted, and a sleeping screen would stop the sensors.
+  const keepAwake = usePreferences((preferences) => preferences.keepAwake);
+  useEffect(() => (running && keepAwake ? stayAwake() : undefined), [running, keepAwake]);
 
   return { readings, missing };
 }
