@@ -1,5 +1,7 @@
 import { Redirect } from "expo-router";
+import usePreferences from "../stores/preferences";
 
 export default function Start() {
-  return <Redirect href="/connect" />;
+  const onboarded = usePreferences((preferences) => preferences.onboarded);
+  return <Redirect href={onboarded ? "/connect" : "/onboarding"} />;
 }

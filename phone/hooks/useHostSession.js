@@ -1,14 +1,13 @@
-import { useMemo } from "react";
-import { socketUrl } from "../../protocol/links.js";
-import socketTransport from "../utils/session/socketTransport";
+import { useEffect, useMemo } from "react";
+import followHost from "../utils/connect/followHost";
 import useSession from "./useSession";
 
-/** A session with a Host record's interface. */
+/** A session with an interface of a Host record, which follows that host to a new address. */
 export default function useHostSession(host, interfaceId, { forever } = {}) {
-  const { address, port, secure } = host;
-  const transport = useMemo(
-    () => socketTransport({ locate: (id) => socketUrl({ address, port, secure }, id) }),
-    [address, port, secure],
-  );
-  return useSession(transport, { interfaceId, forever });
+  // The record changes during a show, and only another host may make another session.
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const follower = useMemo(() => followHost(host), [host.id]);
+  const session = useSession(follower.transport, { interfaceId, forever });
+  useEffect(() => follower.watch(session), [follower, session]);
+  return session;
 }

@@ -11,10 +11,29 @@ const description = z.object({
 });
 
 /**
- * Asks a host who it is: `{ id, name, version, interfaces }`. It rejects for anything else that may
- * listen there, and waits for as long as `signal` lets it.
+ * Asks a host who it is: `{ id, name, version, interfaces }`. It waits for as long as `signal` lets
+ * it, and rejects for anything else that may listen there, with `answered` on the error.
  */
 export async function fetchHost(endpoint, { signal } = {}) {
   const response = await fetch(`${originOf(endpoint)}/api/host`, { signal });
-  return description.parse(await response.json());
+  try {
+    return description.parse(await response.json());
+  } catch (cause) {
+    throw Object.assign(new Error("Not a host", { cause }), { answered: true });
+  }
+}
+
+/** Gives `{ host }` with its endpoint, or a `cause`: "silent", "refused" or "stranger". */
+export async function whoIsAt({ address, port, secure }, limitMs) {
+  const endpoint = { address, port, secure };
+  const limit = new AbortController();
+  const timer = setTimeout(() => limit.abort(), limitMs);
+  try {
+    return { host: { ...(await fetchHost(endpoint, { signal: limit.signal })), ...endpoint } };
+  } catch ({ answered }) {
+    if (limit.signal.aborted) return { cause: "silent" };
+    return { cause: answered ? "stranger" : "refused" };
+  } finally {
+    clearTimeout(timer);
+  }
 }

@@ -1,0 +1,128 @@
+import { useEffect, useRef, useState } from "react";
+import { ScrollView, StyleSheet, Text, View, useWindowDimensions } from "react-native";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
+import colors from "../../assets/constants/colors";
+import sizes from "../../assets/constants/sizes";
+import text from "../../assets/styles/text";
+import Button from "../common/Button";
+import { DesktopPicture, FindPicture, PlayPicture } from "./pictures";
+
+const PAGES = [
+  {
+    Picture: DesktopPicture,
+    title: "Start the host",
+    detail: "Run it on the show computer. It turns your touches into OSC, MIDI and DMX.",
+  },
+  {
+    Picture: FindPicture,
+    title: "Tap to connect",
+    detail: "On the same Wi-Fi, the computer shows up by itself. You can also scan its QR code.",
+  },
+  {
+    Picture: PlayPicture,
+    title: "Play the show",
+    detail: "Every device stays in step. While the dot is green, the host is hearing you.",
+  },
+];
+
+export default function Introduction({ onDone }) {
+  const window = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const width = window.width - left - right;
+  const wide = window.width > window.height && window.height < 600;
+  const pictureWidth = Math.min(
+    420,
+    wide ? width * 0.36 : width - 48,
+    window.height * (wide ? 0.7 : 0.42),
+  );
+
+  const pager = useRef(null);
+  const [page, setPage] = useState(0);
+  const last = page === PAGES.length - 1;
+  // A turned screen stays on its page.
+  useEffect(() => {
+    pager.current.scrollTo({ x: page * width, animated: false });
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [width]);
+
+  function next() {
+    if (last) return onDone();
+    pager.current.scrollTo({ x: (page + 1) * width, animated: false });
+    setPage(page + 1);
+  }
+
+  function onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    // While the screen turns, the offset is in the old width.
+    if (Math.abs(layoutMeasurement.width - width) > 1) return;
+    setPage(Math.max(0, Math.min(PAGES.length - 1, Math.round(contentOffset.x / width))));
+  }
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <Button
+        testID="onboarding-skip"
+        label="Skip"
+        tone="quiet"
+        style={styles.skip}
+        onPress={onDone}
+      />
+      <ScrollView
+        ref={pager}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={onScroll}
+        contentContainerStyle={styles.pages}
+      >
+        {PAGES.map(({ Picture, title, detail }, index) => (
+          <ScrollView
+            key={title}
+            aria-hidden={index !== page}
+            style={{ width }}
+            contentContainerStyle={[styles.page, wide && styles.wide]}
+          >
+            <Picture width={pictureWidth} />
+            <View style={styles.words}>
+              <Text role="heading" style={[text.title, styles.centred]}>
+                {title}
+              </Text>
+              <Text style={[text.hint, styles.centred, styles.detail]}>{detail}</Text>
+            </View>
+          </ScrollView>
+        ))}
+      </ScrollView>
+      <View style={[styles.foot, wide && styles.wideFoot]}>
+        <View role="img" aria-label={`Page ${page + 1} of ${PAGES.length}`} style={styles.dots}>
+          {PAGES.map(({ title }, index) => (
+            <View key={title} style={[styles.dot, index === page && styles.present]} />
+          ))}
+        </View>
+        <Button label={last ? "Get started" : "Next"} style={styles.pill} onPress={next} />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  skip: { alignSelf: "flex-end", margin: 4 },
+  pages: { height: "100%" },
+  page: {
+    flexGrow: 1,
+    paddingHorizontal: 24,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 28,
+  },
+  wide: { flexDirection: "row", gap: 40 },
+  words: { flexShrink: 1, maxWidth: 340, gap: 10 },
+  centred: { textAlign: "center" },
+  detail: { fontSize: 16, lineHeight: 24 },
+  foot: { paddingTop: sizes.gutter, paddingBottom: 32, alignItems: "center", gap: 24 },
+  wideFoot: { paddingBottom: 12, paddingTop: 8, gap: 12 },
+  dots: { flexDirection: "row", gap: 8 },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.line },
+  present: { width: 24, backgroundColor: colors.mint },
+  pill: { minWidth: 200, minHeight: 52, borderRadius: 26 },
+});

@@ -1,0 +1,70 @@
+import { originOf, socketUrl } from "../../../protocol/links.js";
+import { ATTEMPT_MS } from "../../../protocol/timing.js";
+import { findRecent, isAnonymous, markConnected, updateRecent } from "../../stores/hosts";
+import { whoIsAt } from "../hostApi";
+import socketTransport from "../session/socketTransport";
+import { absenceOf } from "./advice";
+import keepBrowsing from "./keepBrowsing";
+
+/** It ends before the attempt does, so that the surface can say why. */
+const IDENTIFY_MS = ATTEMPT_MS - 250;
+
+/**
+ * Ties a session to one host, and not to its address. `transport` plays nothing else that turns up
+ * there; `watch(session)` looks for the host while the link is down, and gives the way to stop.
+ */
+export default function followHost(record) {
+  // A kiosk's own copy may be older than the recent one.
+  let host = findRecent(record.id) ?? record;
+  const anonymous = isAnonymous(host);
+
+  async function locate(interfaceId) {
+    const expected = host;
+    if (!anonymous) {
+      const answer = await whoIsAt(expected, IDENTIFY_MS);
+      if (answer.host?.id !== expected.id) throw new Error(absenceOf(expected, answer));
+      if (expected === host) updateRecent(answer.host);
+    }
+    return socketUrl(expected, interfaceId);
+  }
+
+  function search(session) {
+    // A host that stays in sight is no news: the back-off must go on if it turns the session away.
+    let sighted = null;
+    return keepBrowsing({
+      onFound(found) {
+        if (found.id !== host.id || originOf(found) === sighted) return;
+        sighted = originOf(found);
+        host = found;
+        updateRecent(found);
+        session.retry();
+      },
+      onGone(id) {
+        if (id === host.id) sighted = null;
+      },
+      // The back-off goes on at the last address, and its reason is the one to show.
+      onError() {},
+    });
+  }
+
+  function watch(session) {
+    let searching = null;
+    let wasLive = false;
+    const unsubscribe = session.subscribe(() => {
+      const { state, layout, retryCount } = session.getSnapshot();
+      const live = state === "live";
+      if (live && !wasLive) markConnected(host.id, layout.id);
+      wasLive = live;
+      if (live) {
+        searching?.stop();
+        searching = null;
+      } else if (retryCount > 0 && !anonymous) searching ??= search(session);
+    });
+    return () => {
+      unsubscribe();
+      searching?.stop();
+    };
+  }
+
+  return { transport: socketTransport({ locate }), watch };
+}

@@ -1,0 +1,56 @@
+import { originOf, socketUrl } from "../../../protocol/links.js";
+import { ATTEMPT_MS } from "../../../protocol/timing.js";
+import { whoIsAt } from "../hostApi";
+import socketTransport from "../session/socketTransport";
+
+/** Once the socket has decided, a server that may never answer HTTP gets this much longer. */
+const HTTP_GRACE_MS = 400;
+
+const SILENT = { cause: "silent" };
+
+/** Opens a socket, sends nothing, and gives the first `layout`, or a `cause`. */
+function awaitLayout(endpoint, interfaceId) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => finish(SILENT), ATTEMPT_MS);
+    const link = socketTransport({ locate: () => socketUrl(endpoint, interfaceId) }).open({
+      onMessage: (message) => message.t === "layout" && finish({ layout: message }),
+      // Without a code, the reason is the system's and not the server's.
+      onClose: ({ code, reason }) =>
+        finish(code && reason ? { cause: "declined", reason } : { cause: "refused" }),
+    });
+    function finish(result) {
+      clearTimeout(timer);
+      link.close();
+      resolve(result);
+    }
+  });
+}
+
+function withinGrace(promise) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, HTTP_GRACE_MS, SILENT);
+    promise.then(resolve).then(() => clearTimeout(timer));
+  });
+}
+
+/**
+ * Tries an address as a surface would, and fires nothing. The socket decides, since a server needs
+ * no HTTP routes; they only give it a name. Gives `{ host, interfaceId }`, or a `cause` ("silent",
+ * "refused", "stranger", or "declined" with the server's `reason`).
+ */
+export default async function probe({ address, port, secure, interfaceId }) {
+  const endpoint = { address, port, secure };
+  const asked = whoIsAt(endpoint, ATTEMPT_MS);
+  const { layout, cause, reason } = await awaitLayout(endpoint, interfaceId);
+  // Only our own host sends `you`, and it is worth waiting for its id.
+  const http = await (layout?.you ? asked : withinGrace(asked));
+
+  if (layout) {
+    const anonymous = { id: originOf(endpoint), name: layout.title || address, interfaces: [] };
+    return {
+      host: http.host ?? { ...anonymous, ...endpoint },
+      interfaceId: layout.id ?? interfaceId,
+    };
+  }
+  return { cause: cause !== "declined" && http.cause === "stranger" ? "stranger" : cause, reason };
+}
