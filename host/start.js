@@ -1,6 +1,6 @@
 import os from "node:os";
-import { DEFAULT_PORT, isPort } from "../protocol/links.js";
-import { closeServer, createServer, listen } from "../server/http.js";
+import { originOf } from "../protocol/links.js";
+import { createServer } from "../server/http.js";
 import { readTls } from "../server/tls.js";
 import { folderIdentity, openFolder } from "./folder/identity.js";
 import { lockFolder } from "./folder/lock.js";
@@ -10,10 +10,9 @@ import { openLibrary } from "./interfaces/library.js";
 import { startDiscovery } from "./network/discovery.js";
 import { createOutputs } from "./outputs/index.js";
 import { createStage } from "./stage/index.js";
-import { deskUrl } from "./terminal/addresses.js";
 import { version } from "./version.js";
 import { createAdmission } from "./web/admission.js";
-import { listenFrom } from "./web/port.js";
+import { openListeners } from "./web/listeners.js";
 import { createRoutes } from "./web/routes.js";
 
 async function prepareFolder(folder, log) {
@@ -29,20 +28,11 @@ async function prepareFolder(folder, log) {
   return { id, stateFolder };
 }
 
-/** Gives the port that it listens on, and the one to try first next time. */
-async function takePort(server, { port, bind, log }, remembered) {
-  const first = isPort(remembered) ? remembered : DEFAULT_PORT;
-  if (port) return { port: await listen(server, port, bind), kept: first };
-  const free = await listenFrom(server, { first, bind });
-  if (free !== first) log.info(`Port ${first} is taken, so this host uses ${free} from now on.`);
-  return { port: free, kept: free };
-}
-
 async function assemble(host, options, onClose) {
-  const { folder, bind, log } = host;
+  const { folder, log } = host;
   const tls = readTls(options);
   Object.assign(host, { secure: Boolean(tls), tlsNames: tls?.names ?? [] });
-  onClose(await lockFolder(folder, () => (host.port ? `Its desk is at ${deskUrl(host)}` : "")));
+  onClose(await lockFolder(folder, () => (host.deskUrl ? `Its desk is at ${host.deskUrl}` : "")));
   Object.assign(host, await prepareFolder(folder, log));
 
   const state = await openState(host.stateFolder, log);
@@ -54,11 +44,15 @@ async function assemble(host, options, onClose) {
   const openDesk = () => (desk ??= import("./desk/index.js").then((it) => it.createDesk(host)));
   const admit = createAdmission({ allowHosts: options.allowHost, certificate: tls?.certificate });
   const onError = (error) => log.warn(error.stack);
-  const server = createServer({ tls, onError, ...createRoutes(host, { admit, openDesk }) });
+  const routes = createRoutes(host, { admit, openDesk });
   // Before the outputs, so that a host which cannot start has sent nothing. From here to the end
   // nothing is awaited, so no request finds a part missing.
-  const { port, kept } = await takePort(server, { ...options, bind, log }, state.saved.port);
-  onClose(() => closeServer(server));
+  const { port, kept, ...listeners } = await openListeners(
+    () => createServer({ tls, onError, ...routes }),
+    { ...options, remembered: state.saved.port },
+  );
+  onClose(listeners.close);
+  host.deskUrl = `${originOf({ ...listeners.desk, secure: host.secure })}/desk`;
 
   const onChange = state.touch;
   const { id: hostId, name } = host;

@@ -6,6 +6,7 @@ import { MAX_CONTROLS } from "./limits.js";
 // One mistake that was pasted into every control needs no more lines than this.
 const MAX_PROBLEMS = 20;
 
+const sentence = (text) => text[0].toUpperCase() + text.slice(1);
 const valueAt = (json, path) => path.reduce((part, key) => part?.[key], json);
 
 /** A user's value inside a message: short, and on one line. */
@@ -114,7 +115,8 @@ function* read(json) {
 
 /**
  * Checks the JSON of an interface file. Gives `{ definition }`, in which the file and its controls
- * have their defaults and every control has a `send` list, or `{ problems: [{ path, message }] }`.
+ * have their defaults and every control has a `send` list, or `{ problems: [{ path, message,
+ * cause }] }`, where `message` is the cause with the name of its control or target in front.
  */
 export function checkInterface(json) {
   const problems = [];
@@ -123,8 +125,8 @@ export function checkInterface(json) {
     const { done, value } = reading.next();
     if (done) return problems.length ? { problems } : { definition: value };
     const [path, cause] = value;
-    const message = placeOf(json, path) + cause;
-    problems.push({ path, message: message[0].toUpperCase() + message.slice(1) });
+    const message = sentence(placeOf(json, path) + cause);
+    problems.push({ path, message, cause: sentence(cause) });
   }
   return { problems };
 }

@@ -1,10 +1,7 @@
 import { renderUnicodeCompact } from "uqr";
-import { interfaceUrl, originOf } from "../../protocol/links.js";
+import { interfaceUrl } from "../../protocol/links.js";
 import { reachableAddresses } from "../network/addresses.js";
-
-export function deskUrl({ bind, port, secure }) {
-  return `${originOf({ address: bind === "::1" ? "[::1]" : "127.0.0.1", port, secure })}/desk`;
-}
+import { phoneAddresses } from "../web/phoneAddresses.js";
 
 function table(rows) {
   const width = Math.min(32, Math.max(...rows.map(([name]) => name.length)));
@@ -14,7 +11,7 @@ function table(rows) {
 /** Prints each interface at the likeliest address, the other addresses, and a QR code. */
 export function printAddresses(host) {
   const { log, port, secure } = host;
-  const [best, ...others] = reachableAddresses(host.bind);
+  const [best, ...others] = phoneAddresses(host, reachableAddresses(host.bind));
   const url = ({ address }, { id }) => interfaceUrl({ address, port, secure }, id);
   const interfaces = host.library.list().filter(({ definition }) => definition);
   const [first] = interfaces;
@@ -33,5 +30,5 @@ export function printAddresses(host) {
     log.info(`${lines.join("\n")}\n\nScan to open ${first.title}:`);
     log.picture(renderUnicodeCompact(url(best, first), { border: 2 }));
   } else log.info("\nThere is no interface to open yet.");
-  log.info(`\nQR codes and designer: ${deskUrl(host)}`);
+  log.info(`\nQR codes and designer: ${host.deskUrl}`);
 }

@@ -1,6 +1,6 @@
 import { defaultFolder } from "../folder/identity.js";
 import { startHost } from "../start.js";
-import { deskUrl, printAddresses } from "./addresses.js";
+import { printAddresses } from "./addresses.js";
 import { createLog } from "./log.js";
 
 // SIGHUP is the terminal's window being closed, on Windows too.
@@ -40,5 +40,5 @@ export async function runHost({ folder = defaultFolder(), open, ...options }) {
     log.info("\nThis computer's addresses have changed.");
     printAddresses(host);
   });
-  if (open && process.stdout.isTTY) await openBrowser(deskUrl(host));
+  if (open && process.stdout.isTTY) await openBrowser(host.deskUrl);
 }
