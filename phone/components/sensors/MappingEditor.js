@@ -15,7 +15,7 @@ import RangeFields from "../standalone/RangeFields";
 const TYPED = ["oscAddress", "inMin", "inMax", "outMin", "outMax", "rateHz"];
 
 export default function MappingEditor({ mapping }) {
-  const { label, unit } = AXES.find(({ axis }) => axis === mapping.axis);
+  const { label, unitName } = AXES.find(({ axis }) => axis === mapping.axis);
   const form = useForm({
     resolver: zodResolver(mappingForm),
     defaultValues: {
@@ -57,7 +57,7 @@ export default function MappingEditor({ mapping }) {
         to={{ name: "outMax", label: "Output max" }}
       />
       <Text style={text.hint}>
-        Input unit: {unit}. A reading beyond its range sends the nearer end of the output.
+        The input is in {unitName}. A reading beyond its range sends the nearer end of the output.
       </Text>
       <Field
         control={control}

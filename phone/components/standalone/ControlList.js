@@ -59,5 +59,5 @@ export default function ControlList({ form, own }) {
 
 const styles = StyleSheet.create({
   kinds: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  kind: { paddingHorizontal: 12 },
+  kind: { flexGrow: 1, flexBasis: "40%", paddingHorizontal: 12 },
 });

@@ -62,23 +62,15 @@ export default function SetupEditor({ setup }) {
         </Text>
         <Text style={text.hint}>The computer or device that receives OSC over UDP.</Text>
       </View>
-      <View style={styles.target}>
-        <Field
-          control={control}
-          name="host"
-          label="Host"
-          placeholder="Address or name"
-          keyboardType="url"
-          style={styles.host}
-        />
-        <Field
-          control={control}
-          name="port"
-          label="Port"
-          keyboardType="number-pad"
-          style={styles.port}
-        />
-      </View>
+
+      <Field
+        control={control}
+        name="host"
+        label="Host"
+        placeholder="Address or name"
+        keyboardType="url"
+      />
+      <Field control={control} name="port" label="Port" keyboardType="number-pad" />
       {!isSensors(setup) && <ControlList form={form} own={isBlank(setup)} />}
     </FormScreen>
   );
@@ -86,7 +78,4 @@ export default function SetupEditor({ setup }) {
 
 const styles = StyleSheet.create({
   heading: { gap: 4 },
-  target: { flexDirection: "row", gap: 12 },
-  host: { flex: 2 },
-  port: { flex: 1 },
 });

@@ -4,6 +4,7 @@ export const SENSORS = [
     id: "accelerometer",
     title: "Accelerometer",
     unit: "g",
+    unitName: "g",
     decimals: 2,
     axes: [
       { axis: "accX", label: "Acc X", oscAddress: "/acc/x", reach: 1 },
@@ -15,6 +16,7 @@ export const SENSORS = [
     id: "gyroscope",
     title: "Gyroscope",
     unit: "°/s",
+    unitName: "degrees a second",
     decimals: 0,
     axes: [
       { axis: "gyrX", label: "Gyro X", oscAddress: "/gyro/x", reach: 360 },
@@ -26,6 +28,7 @@ export const SENSORS = [
     id: "orientation",
     title: "Orientation",
     unit: "°",
+    unitName: "degrees",
     decimals: 1,
     axes: [
       { axis: "pitch", label: "Pitch", oscAddress: "/pitch", reach: 90 },
@@ -35,4 +38,6 @@ export const SENSORS = [
   },
 ];
 
-export const AXES = SENSORS.flatMap(({ axes, unit }) => axes.map((axis) => ({ ...axis, unit })));
+export const AXES = SENSORS.flatMap(({ axes, unitName }) =>
+  axes.map((axis) => ({ ...axis, unitName })),
+);

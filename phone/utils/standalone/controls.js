@@ -6,7 +6,6 @@ export const MAX_OWN_CONTROLS = 24;
 
 export const KIND_NAMES = {
   fader: "Fader",
-  slider: "Slider",
   knob: "Knob",
   xy: "XY pad",
   button: "Button",

@@ -1,0 +1,4 @@
+/** A phone has no browser history. */
+export default function interceptHistory() {
+  return () => {};
+}
