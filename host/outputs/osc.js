@@ -53,7 +53,7 @@ export function open({ host, port, listen }, { system, report, record, feedback 
 
   const link = openLink({ host: plainHost(host), port, listen }, system, {
     onProblem: report,
-    // A mixer answers to the port that greeted it, so a new way needs a new greeting.
+    // A mixer answers to the port that greeted it, and one that was out of reach heard nothing.
     onReady: () => greetings.forEach(({ greet }) => greet()),
     onPacket(packet) {
       for (const message of messagesIn(packet)) {

@@ -2,7 +2,7 @@
 import { STALE_PRESS_MS } from "../../protocol/timing.js";
 import { addressOnAdapter, isThisComputer } from "./adapters.js";
 import { followHost } from "./hostName.js";
-import { takePort } from "./localPort.js";
+import { askRoute, takePort } from "./localPort.js";
 
 const CHECK_MS = 1000;
 
@@ -21,7 +21,7 @@ const CAUSES = {
 const causeOf = (error) => CAUSES[error.code] ?? error.message;
 
 /**
- * `onReady` is called whenever packets start to take a new way, `onProblem` with a text or null,
+ * `onReady` is called whenever packets start to take a new or mended way, `onProblem` with a text or null,
  * and `onPacket` with what arrives from the destination or from this computer.
  */
 export function openLink({ host, port, listen, adapter }, system, events) {
@@ -74,6 +74,7 @@ export function openLink({ host, port, listen, adapter }, system, events) {
     if (!way || (way.socket === before?.socket && way.address === before.address)) return;
     const late = waiting;
     waiting = [];
+    checkRoute();
     events.onReady();
     for (const entry of late) if (isFresh(entry)) send(entry.packet);
   }
@@ -83,9 +84,8 @@ export function openLink({ host, port, listen, adapter }, system, events) {
 
   function sent(error) {
     if (--unsent === 0) onDrained?.();
-    if (!error) return;
-    failure = { error, at: clock.performance.now() };
-    if (!closed) events.onProblem(problem());
+    if (error) setFailure(error);
+    else if (failure) failure.sentSince = true;
   }
 
   function send(packet) {
@@ -98,17 +98,20 @@ export function openLink({ host, port, listen, adapter }, system, events) {
     }
   }
 
-  // Connecting a UDP socket asks the routing table and sends nothing.
-  function probe() {
-    const failed = failure;
-    const trial = takePort(system, { address: from.address }, { onChange() {} });
-    trial.state.socket.connect(port, way.address, (error) => {
-      trial.release();
-      if (error || failure !== failed) return;
-      failure = null;
-      update();
+  function setFailure(error) {
+    if (closed) return;
+    const mended = failure && !error;
+    failure = error ? { error, at: clock.performance.now(), sentSince: false } : null;
+    events.onProblem(problem());
+    if (mended) events.onReady();
+  }
+
+  // So that the operator learns of a missing network, and of its return, without firing a cue.
+  function checkRoute() {
+    const before = failure;
+    askRoute(system, { from: from.address, address: way.address, port }, (error) => {
+      if (failure === before) setFailure(error);
     });
-    if (trial.state.error) trial.release();
   }
 
   function check() {
@@ -116,7 +119,9 @@ export function openLink({ host, port, listen, adapter }, system, events) {
     named?.retry();
     spare?.retry();
     update();
-    if (way && failure && clock.performance.now() - failure.at >= MENDED_MS) probe();
+    if (!way || !failure || clock.performance.now() - failure.at < MENDED_MS) return;
+    if (failure.sentSince) setFailure(null);
+    else if (failure.error.code.endsWith("UNREACH")) checkRoute();
   }
 
   let timer;
