@@ -1,0 +1,39 @@
+// The rules of remote links that the app, the host and the relay share.
+import * as z from "zod/mini";
+import { isLoopback, originOf, parseAddress } from "./links.js";
+
+export const TLS_RULE = "Must be https, since plain http would expose the password";
+
+/** How long a call to a relay may take. */
+export const CALL_MS = 10_000;
+
+/** A relay's address as typed or pasted: `{ origin }` or `{ error }`. Without a scheme it is https. */
+export function parseServer(text) {
+  const typed = text.trim();
+  const endpoint = parseAddress(/^https?:\/\//i.test(typed) ? typed : `https://${typed}`);
+  if (endpoint.error) return { error: "Must be an address like relay.example.org" };
+  if (!endpoint.secure && !isLoopback(endpoint.address)) return { error: TLS_RULE };
+  return { origin: originOf(endpoint) };
+}
+
+/** The `ws:` or `wss:` twin of an origin. */
+export const socketOrigin = (origin) => origin.replace("http", "ws");
+
+export const linkPath = (linkId) => `/r/${encodeURIComponent(linkId)}`;
+
+const typed = (what, most) => [
+  z.minLength(1, `Enter the ${what}`),
+  z.maxLength(most, `The ${what} must be at most ${most} characters`),
+];
+
+export const credentials = z.object({
+  username: z.string("Enter the username").check(z.trim(), ...typed("username", 64)),
+  password: z.string("Enter the password").check(...typed("password", 256)),
+});
+
+export const signInAnswer = z.object({
+  // It goes into a header.
+  token: z.string().check(z.regex(/^[!-~]+$/)),
+  userId: z.string(),
+  displayName: z.string(),
+});
