@@ -1,11 +1,52 @@
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { useEffect } from "react";
 import { Text } from "react-native";
+import { parseRemoteLink } from "../../../protocol/links.js";
 import text from "../../assets/styles/text";
+import Button from "../../components/common/Button";
 import Screen from "../../components/common/Screen";
+import LinkList from "../../components/remote/LinkList";
+import PasteLink from "../../components/remote/PasteLink";
+import SignInForm from "../../components/remote/SignInForm";
+import useCurrentSignIn from "../../hooks/useCurrentSignIn";
+import { toast } from "../../stores/overlays";
+import { serverName } from "../../utils/remote/backend";
+import linkRoute from "../../utils/remote/linkRoute";
+import { servingRelay } from "../../utils/remote/page";
+import { signOut } from "../../utils/remote/signIn";
 
 export default function Remote() {
+  const signIn = useCurrentSignIn();
+  const { link } = useLocalSearchParams();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    if (!link) return;
+    // Cleared first, so that leaving the surface does not open it again.
+    navigation.setParams({ link: undefined });
+    const remote = parseRemoteLink(String(link));
+    if (remote) router.push(linkRoute(remote));
+    else toast("Not a remote link");
+  }, [link, navigation]);
+
+  const signOutButton = <Button label="Sign out" tone="quiet" onPress={signOut} />;
   return (
-    <Screen title="Remote">
-      <Text style={text.section}>Sign in to open public links</Text>
+    <Screen title="Remote" action={signIn && signOutButton}>
+      {signIn && (
+        <>
+          <Text style={text.hint}>
+            Signed in as {signIn.displayName} at {serverName(signIn.server)}
+          </Text>
+          <LinkList key={signIn.signedInAt} signIn={signIn} />
+        </>
+      )}
+      {signIn === null && (
+        <SignInForm
+          hint="Only links over the internet need an account. Whoever runs the relay gives you one."
+          suggested={servingRelay}
+        />
+      )}
+      {signIn !== undefined && <PasteLink />}
     </Screen>
   );
 }

@@ -1,0 +1,27 @@
+import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
+import colors from "../../assets/constants/colors";
+import sizes from "../../assets/constants/sizes";
+import text from "../../assets/styles/text";
+import Button from "../common/Button";
+
+/** A call to the server that has not succeeded: `waiting` in words, or its `error` with a retry. */
+export default function Progress({ waiting, error, onRetry }) {
+  return error ? (
+    <View style={styles.card}>
+      <Text role="alert" style={text.error}>
+        {error.message}
+      </Text>
+      <Button label="Retry" tone="secondary" onPress={onRetry} />
+    </View>
+  ) : (
+    <View style={[styles.card, styles.row]}>
+      <ActivityIndicator color={colors.mint} aria-label={waiting} />
+      <Text style={text.hint}>{waiting}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 16, gap: 12, borderRadius: sizes.radius, backgroundColor: colors.card },
+  row: { flexDirection: "row", alignItems: "center" },
+});

@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useMemo } from "react";
+import { CLOSE } from "../../../protocol/messages.js";
+import useBackend from "../../hooks/useBackend";
+import useSession from "../../hooks/useSession";
+import { resolveLink } from "../../utils/remote/backend";
+import { endRefused } from "../../utils/remote/signIn";
+import socketTransport from "../../utils/session/socketTransport";
+import Screen from "../common/Screen";
+import SurfaceScreen from "../surface/SurfaceScreen";
+import Progress from "./Progress";
+
+/** The link is resolved once, so that reconnecting takes one connection and not two. */
+export default function RemoteSurface({ signIn, linkId, onLeave }) {
+  const resolve = useCallback((as) => resolveLink(as, linkId), [linkId]);
+  const { data: url, error, reload } = useBackend(signIn, resolve);
+  if (url) return <Relayed signIn={signIn} url={url} onLeave={onLeave} />;
+  return (
+    <Screen title="Remote link" onBack={onLeave}>
+      <Progress waiting="Opening the link…" error={error} onRetry={reload} />
+    </Screen>
+  );
+}
+
+function Relayed({ signIn, url, onLeave }) {
+  const transport = useMemo(
+    () =>
+      socketTransport({ locate: () => url, greeting: () => ({ t: "auth", token: signIn.token }) }),
+    [url, signIn],
+  );
+  const session = useSession(transport);
+  useEffect(
+    () =>
+      session.subscribe(() => {
+        if (session.getSnapshot().code === CLOSE.unauthorized) endRefused(signIn);
+      }),
+    [session, signIn],
+  );
+  return <SurfaceScreen session={session} onLeave={onLeave} />;
+}

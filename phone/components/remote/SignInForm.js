@@ -1,0 +1,97 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { StyleSheet, Text, View } from "react-native";
+import * as z from "zod/mini";
+import { credentials, parseServer } from "../../../protocol/remote.js";
+import text from "../../assets/styles/text";
+import useAccount, { useSignIn } from "../../stores/account";
+import { serverName } from "../../utils/remote/backend";
+import { signInAt } from "../../utils/remote/signIn";
+import Button from "../common/Button";
+import Field from "../common/Field";
+
+const server = z.string().check(
+  z.refine((typed) => !parseServer(typed).error, {
+    error: ({ input }) => parseServer(input).error,
+  }),
+);
+const resolver = zodResolver(z.extend(credentials, { server }));
+
+/** With `lockedTo`, it signs in at that server only. */
+export default function SignInForm({ hint, suggested = "", lockedTo }) {
+  const last = useAccount();
+  const ended = useSignIn((state) => state.ended);
+  const first = lockedTo ?? (last.server || suggested);
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver,
+    defaultValues: {
+      server: serverName(first),
+      username: first === last.server ? last.username : "",
+      password: "",
+    },
+  });
+  const { isSubmitting, errors } = formState;
+
+  const submit = handleSubmit((values) =>
+    signInAt({ ...values, server: parseServer(values.server).origin }).catch(
+      ({ message, status }) =>
+        setError("root", { message, type: status === undefined ? "unreachable" : "refused" }),
+    ),
+  );
+  const action = errors.root?.type === "unreachable" ? "Retry" : "Sign in";
+
+  return (
+    <View style={styles.form}>
+      <Text role="heading" style={text.section}>
+        Sign in to open public links
+      </Text>
+      <Text style={text.hint}>{hint}</Text>
+      {ended && (
+        <Text role="alert" style={text.error}>
+          {ended}
+        </Text>
+      )}
+      <Field
+        control={control}
+        name="server"
+        label="Server"
+        placeholder="relay.example.org"
+        inputMode="url"
+        readOnly={Boolean(lockedTo)}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus("username")}
+      />
+      <Field
+        control={control}
+        name="username"
+        label="Username"
+        autoComplete="username"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus("password")}
+      />
+      <Field
+        control={control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        secureTextEntry
+        returnKeyType="go"
+        onSubmitEditing={() => isSubmitting || submit()}
+      />
+      {errors.root && (
+        <Text role="alert" style={text.error}>
+          {errors.root.message}
+        </Text>
+      )}
+      <Button
+        label={isSubmitting ? "Signing in…" : action}
+        disabled={isSubmitting}
+        onPress={submit}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 12 },
+});

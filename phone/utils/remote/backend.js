@@ -1,0 +1,62 @@
+// The relay's calls. Each failure is an Error in words for the user, with the `status` if it had one.
+import { create } from "axios";
+import * as z from "zod/mini";
+import { CALL_MS, parseServer, signInAnswer, socketOrigin } from "../../../protocol/remote.js";
+
+const client = create({
+  // A redirect would carry the password or the token elsewhere, and only fetch can decline one.
+  adapter: "fetch",
+  maxRedirects: 0,
+  withCredentials: false,
+  timeout: CALL_MS,
+  validateStatus: null,
+});
+
+const links = z.array(
+  z.object({
+    id: z.string(),
+    name: z.string(),
+    ownerDevice: z.string(),
+    updatedAt: z.coerce.date(),
+  }),
+);
+
+export const serverName = (server) => server.replace("https://", "");
+
+async function call({ server, token }, request, shape) {
+  const headers = token && { Authorization: `Bearer ${token}` };
+  const { status, data } = await client
+    .request({ baseURL: server, headers, ...request })
+    .catch(() => {
+      throw new Error(`Cannot reach ${serverName(server)}. Check the address and the connection.`);
+    });
+  const answer = status >= 200 && status < 300 && shape.safeParse(data);
+  if (answer.success) return answer.data;
+  const refusal = status >= 400 && typeof data?.message === "string" && data.message;
+  const message = refusal || `${serverName(server)} did not answer as a relay does.`;
+  throw Object.assign(new Error(message), { status });
+}
+
+export const logIn = ({ server, username, password }) =>
+  call(
+    { server },
+    { method: "post", url: "/auth/login", data: { username, password } },
+    signInAnswer,
+  );
+
+export const logOut = (signIn) => call(signIn, { method: "post", url: "/auth/logout" }, z.any());
+
+export const listLinks = (signIn) => call(signIn, { url: "/remote/links" }, links);
+
+export const deleteData = (signIn) => call(signIn, { method: "delete", url: "/me/data" }, z.any());
+
+/** Gives the link's WebSocket URL. The token goes there next, so it must be the same origin. */
+export async function resolveLink(signIn, linkId) {
+  const url = `/remote/links/${encodeURIComponent(linkId)}`;
+  const { relay } = await call(signIn, { url }, z.object({ relay: z.string() }));
+  const [, secure, authority, rest] = /^ws(s?):\/\/([^/?#]+)([!-~]*)$/.exec(relay) ?? [];
+  if (!authority || parseServer(`http${secure}://${authority}`).origin !== signIn.server) {
+    throw new Error(`${serverName(signIn.server)} sent this link to another server: ${relay}`);
+  }
+  return socketOrigin(signIn.server) + rest;
+}

@@ -1,0 +1,3 @@
+// An installed app was served by nobody. See page.web.js.
+export const pageOrigin = "";
+export const servingRelay = "";
