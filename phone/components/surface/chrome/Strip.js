@@ -33,14 +33,14 @@ export default function Strip({ snapshot, title, hint, rail, room, quiet, onRetr
   const { word, color } = STATES[state];
   if (quiet && live && !notice) return null;
 
-  // A bar with no spare room has one line for all of them, so the most urgent wins.
+  // A bar with no spare room shows only the most urgent message, in place of the title.
   const tight = !rail && room.height < 2 * BAR;
-  const lines = tight ? 1 : undefined;
   const remark = hint ?? reason;
-  const messages = (
+  const lines = tight ? 3 : undefined;
+  const messages = (notice || remark) && (
     <>
       {notice && (
-        <Words role="alert" numberOfLines={lines} ellipsizeMode="head" style={styles.notice}>
+        <Words role="alert" numberOfLines={lines} style={styles.notice}>
           {notice}
         </Words>
       )}
@@ -80,13 +80,8 @@ export default function Strip({ snapshot, title, hint, rail, room, quiet, onRetr
     <View style={[styles.strip, { width: room.width, maxHeight: room.height }]}>
       <View style={styles.bar}>
         <Dot state={state} {...dot} />
-        <View style={styles.middle}>
-          <View style={styles.heading}>
-            {status}
-            {name}
-          </View>
-          {tight && messages}
-        </View>
+        {status}
+        <View style={styles.middle}>{(tight && messages) || name}</View>
         {peers}
         {retry}
       </View>
@@ -98,8 +93,7 @@ export default function Strip({ snapshot, title, hint, rail, room, quiet, onRetr
 const styles = StyleSheet.create({
   strip: { position: "absolute", left: 0, top: 0, overflow: "hidden" },
   bar: { height: BAR, paddingRight: 12, flexDirection: "row", alignItems: "center" },
-  middle: { flex: 1, paddingRight: 8 },
-  heading: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+  middle: { flex: 1, paddingHorizontal: 10 },
   below: { paddingLeft: BAR, paddingRight: 12, gap: 4 },
   column: { paddingLeft: 10, paddingRight: 2, gap: 6, alignItems: "flex-start" },
   state: { ...fonts.bold, fontSize: 12, lineHeight: 18, letterSpacing: -0.2 },

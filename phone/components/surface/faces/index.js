@@ -12,7 +12,11 @@ import { knob, xy } from "./round";
 const DRAWINGS = { button, toggle, fader, slider, pad, xy, knob, label };
 
 function digitsOf(control) {
-  const lengthAt = (v) => readoutOf(control, { v, v2: v }).length;
+  // A point, a comma or a space takes half the room of a figure.
+  const lengthAt = (v) => {
+    const text = readoutOf(control, { v, v2: v });
+    return (text.length + text.replace(/[., ]/g, "").length) / 2;
+  };
   return Math.max(lengthAt(control.min), lengthAt(control.max));
 }
 

@@ -82,7 +82,9 @@ export function toggle(shape) {
 }
 
 export function label({ width, height, palette, plated }) {
-  const size = Math.floor(Math.min(height * 0.7, clamp(height * 0.5, 12, 64)));
+  const size = Math.floor(
+    Math.min(height * 0.7, clamp(Math.min(height * 0.5, width * 0.25), 12, 64)),
+  );
   const style = { color: palette.soft, textAlign: "center" };
   // Over another control, which may light up in this very colour, the words bring their own ground.
   const plate = { backgroundColor: palette.well, alignSelf: "center", borderRadius: size / 4 };

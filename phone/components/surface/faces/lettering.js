@@ -4,33 +4,57 @@ import { clamp } from "../../../../protocol/controls.js";
 export const LEAST_FONT = 7;
 export const LEADING = 1.25;
 
-/** The mean width of a character of Inter, in ems, with a little to spare. */
-const EM = 0.6;
+/** The width of a figure of Inter, in ems. */
+export const FIGURE = 0.66;
 
-/** The size at which a line of that many characters fits a width. */
-export const sizeToFit = (characters, width) => width / (Math.max(characters, 1) * EM);
+// Real measuring would cost a layout for each control, so widths are estimated, on the wide side.
+const WIDTHS = [
+  [/[ijlI.,:;'!| ]/, 0.3],
+  [/[frt()/-]/, 0.44],
+  [/[mwMW%@]/, 0.98],
+  [/[A-Z&#]/, 0.74],
+  [/[\d+]/, 0.68],
+  [/[\0-\u052f]/, 0.64],
+];
+const widths = new Map();
+
+function emsOf(text) {
+  let ems = 0;
+  for (const character of text) {
+    if (!widths.has(character)) {
+      widths.set(character, WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? 1.15);
+    }
+    ems += widths.get(character);
+  }
+  return ems;
+}
+
+/** No control shows more than this, and it bounds the work on a name of any length. */
+const LONGEST = 1000;
 
 /**
  * `{ fontSize, lines }` for a name in a part's `room`: `{ width, height, size, wrap }`. A long name
  * wraps if it may, then shrinks, and is cut short only when it would become hard to read.
  */
-export function fitName({ width, height, size, wrap }, name) {
-  const floor = Math.min(size, clamp(Math.round(size * 0.4), LEAST_FONT + 1, 14));
-  if (!wrap) return { fontSize: clamp(Math.floor(sizeToFit(name.length, width)), floor, size) };
-  const words = name.split(/\s+/);
+export function fitName({ width, height, size, wrap }, label) {
+  const name = label.slice(0, LONGEST);
+  const least = Math.min(size, clamp(Math.round(size * 0.4), LEAST_FONT + 1, 12));
+  if (!wrap) return { fontSize: clamp(Math.floor(width / (emsOf(name) || 1)), least, size) };
+  const words = name.split(/\s+/).map(emsOf);
+  const space = emsOf(" ");
   const linesAt = (fontSize) => Math.max(1, Math.floor(height / (fontSize * LEADING)));
   function fits(fontSize) {
-    const columns = width / (fontSize * EM);
+    const measure = width / fontSize;
     let lines = 1;
-    let used = -1;
-    for (const { length } of words) {
-      used += 1 + length;
-      if (used > columns) [lines, used] = [lines + 1, length];
-      if (length > columns || lines > linesAt(fontSize)) return false;
+    let used = -space;
+    for (const word of words) {
+      used += space + word;
+      if (used > measure) [lines, used] = [lines + 1, word];
+      if (word > measure || lines > linesAt(fontSize)) return false;
     }
     return true;
   }
   let fontSize = size;
-  while (fontSize > floor && !fits(fontSize)) fontSize--;
+  while (fontSize > least && !fits(fontSize)) fontSize--;
   return { fontSize, lines: linesAt(fontSize) };
 }

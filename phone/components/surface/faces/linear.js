@@ -1,6 +1,6 @@
 // Faders and sliders.
 import { clamp } from "../../../../protocol/controls.js";
-import { LEAST_FONT } from "./lettering";
+import { FIGURE } from "./lettering";
 import { box, gradient, lineHeightOf, nameBlock, nameLine, readoutLine, rules } from "./parts";
 
 /** A box by its place along the travel, from `min`, and across it. */
@@ -40,16 +40,26 @@ function uprightWords({ width, height, palette: { text }, digits }) {
   return [value, nameBlock(side, height - margin - 3 * line, room, 3 * line, size, stacked)];
 }
 
-function levelWords({ width, height, palette: { text }, digits }, middle = height / 2) {
-  const size = Math.floor(Math.min(clamp(height * 0.26, 9, 20), height * 0.7));
-  const top = middle - lineHeightOf(size) / 2;
-  const margin = Math.floor(clamp(width * 0.04, 2, 16));
-  const valueRoom = width > 9 * size ? Math.ceil(digits * size * 0.66) : 0;
+/** The name at the left and the value at the right: on one line if there is room, or else on two. */
+function levelWords({ width, height, palette: { text }, digits }, header) {
+  const wanted = clamp(Math.min(height * 0.26, width * 0.09), 9, 20);
+  const size = Math.floor(Math.min(wanted, height * 0.7));
+  const line = lineHeightOf(size);
+  const margin = Math.floor(clamp(width * 0.05, 2, 16));
+  const room = width - 2 * margin;
   const right = { color: text, textAlign: "right" };
+  const beside = width >= 10 * size ? Math.ceil((digits + 0.5) * size * FIGURE) : 0;
+  if (!beside && height > 2 * line + 4) {
+    const edge = Math.min(margin, (height - 2 * line) / 2);
+    return [
+      nameLine(margin, edge, room, size, { color: text }),
+      readoutLine(margin, height - edge - line, room, size, digits, right),
+    ];
+  }
+  const top = (header ? header * 0.62 : height / 2) - line / 2;
   return [
-    width > 2 * LEAST_FONT &&
-      nameLine(margin, top, width - 2 * margin - valueRoom, size, { color: text }),
-    readoutLine(width - margin - valueRoom, top, valueRoom, size, digits, right),
+    nameLine(margin, top, room - beside, size, { color: text }),
+    readoutLine(width - margin - beside, top, beside, size, digits, right),
   ];
 }
 
@@ -76,7 +86,7 @@ export function slider(shape) {
   const place = placer(shape);
   const [length, breadth] = extent(shape);
   // With room to spare, a level slider's words go above its track, out of the thumb's way.
-  const header = !upright && breadth >= 48 ? Math.min(breadth * 0.4, 40) : 0;
+  const header = !upright && breadth >= 28 && length > 90 ? Math.min(breadth * 0.4, 40) : 0;
   const lane = breadth - header;
   const middle = header + lane / 2;
   const inset = Math.min(3, lane * 0.1);
@@ -84,16 +94,18 @@ export function slider(shape) {
   const wide = Math.min(lane - 2 * inset, lane * 0.72 + 4, 72);
   const groove = clamp(Math.round(lane * 0.08), 2, 6);
   const run = length - long - 2 * inset;
-  const words = upright ? uprightWords(shape) : levelWords(shape, header ? header * 0.6 : middle);
+  const words = upright ? uprightWords(shape) : levelWords(shape, header);
   const thumb = {
     backgroundColor: palette.glow,
     borderColor: palette.light,
     borderWidth: long > 10 ? 2 : 1,
     borderRadius: Math.min(6, long / 3),
   };
+  // An upright groove stops short of the words at its ends.
+  const clear = upright ? Math.min(clamp(breadth * 0.45, 18, 40), length * 0.3) : inset + long / 2;
   return [
     scale(shape, inset + long / 2, middle - wide / 4, run, wide / 2),
-    place(inset + long / 2, middle - groove / 2, run, groove, {
+    place(clear, middle - groove / 2, length - 2 * clear, groove, {
       backgroundColor: palette.edge,
       borderRadius: groove / 2,
     }),

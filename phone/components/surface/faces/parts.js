@@ -1,6 +1,6 @@
 // What faces are made of. A part is `{ style }` with one of: `motion` (see motion.js), `name` (the
 // room for the control's label), `readout`, `arc` or `parts`. Styles mean the same on every platform.
-import { LEADING, LEAST_FONT, sizeToFit } from "./lettering";
+import { FIGURE, LEADING, LEAST_FONT } from "./lettering";
 
 export const box = (left, top, width, height, style, motion) => ({
   style: { position: "absolute", left, top, width, height, ...style },
@@ -19,27 +19,30 @@ export const disc = (x, y, diameter, style, motion) =>
 
 export const lineHeightOf = (size) => Math.ceil(size * LEADING);
 
+/** Room for a letter or two and an ellipsis tells nobody anything. */
+const legible = (width, size) => size >= LEAST_FONT && width >= 16;
+
 /** The label on one line. */
 export function nameLine(left, top, width, size, style, motion) {
   const height = lineHeightOf(size);
   const line = box(left, top, width, height, { lineHeight: height, ...style }, motion);
-  return size >= LEAST_FONT && { ...line, name: { width, size } };
+  return legible(width, size) && { ...line, name: { width, size } };
 }
 
 /** The label on as many lines as fit, in the middle of its box unless `justifyContent` says not. */
 export function nameBlock(left, top, width, height, size, { justifyContent, ...style }, motion) {
-  const name = { width, height, size, wrap: true };
+  const name = { width: width - 2 * (style.paddingLeft ?? 0), height, size, wrap: true };
   const block = box(left, top, width, height, {
     display: "flex",
     flexDirection: "column",
     justifyContent: justifyContent ?? "center",
   });
-  return size >= LEAST_FONT && { ...block, parts: [{ style, motion, name }] };
+  return legible(width, size) && { ...block, parts: [{ style, motion, name }] };
 }
 
 /** The value, at a size that fits `digits` characters, so that it does not change as it moves. */
 export function readoutLine(left, top, width, size, digits, style, motion) {
-  const fontSize = Math.min(size, Math.floor(sizeToFit(digits, width)));
+  const fontSize = Math.min(size, Math.floor(width / (digits * FIGURE)));
   const height = lineHeightOf(size);
   const line = box(left, top, width, height, { fontSize, lineHeight: height, ...style }, motion);
   return fontSize >= LEAST_FONT && { ...line, readout: true };

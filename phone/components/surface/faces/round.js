@@ -15,14 +15,19 @@ export function xy({ width, height, palette, digits }) {
     borderWidth: puck > 20 ? 3 : 2,
   };
   const foot = height - margin - lineHeightOf(size);
+  // The puck stops a little short of the walls, so that a corner never hides it.
+  const inset = Math.min(puck / 2, 12);
+  const across = { x: width - 2 * inset };
+  const up = { y2: 2 * inset - height };
+  const spot = (diameter, style) =>
+    disc(inset, height - inset, diameter, style, { ...across, ...up });
   return [
     short > 100 && box(0, 0, width, height, rules("right", width, 8, palette.dim)),
     short > 100 && box(0, 0, width, height, rules("bottom", height, 8, palette.dim)),
-    box(-1, 0, 2, height, hair, { x: width }),
-    box(0, height - 1, width, 2, hair, { y2: -height }),
-    disc(0, height, puck, ring, { x: width, y2: -height }),
-    puck > 20 &&
-      disc(0, height, puck / 4, { backgroundColor: palette.light }, { x: width, y2: -height }),
+    box(inset - 1, 0, 2, height, hair, across),
+    box(0, height - inset - 1, width, 2, hair, up),
+    spot(puck, ring),
+    puck > 20 && spot(puck / 4, { backgroundColor: palette.light }),
     nameLine(margin, foot, room, size, { color: palette.text }),
     height > 4 * size &&
       readoutLine(margin, margin, room, size, digits, { color: palette.text, textAlign: "right" }),

@@ -22,13 +22,7 @@ export default function Panel({ session, controls, width, height, live, onPress 
     () => touches.setScene({ controls, size: { width, height }, live }),
     [touches, controls, width, height, live],
   );
-  useEffect(() => {
-    const unsubscribe = session.subscribe(fingers.review);
-    return () => {
-      unsubscribe();
-      fingers.cancelAll();
-    };
-  }, [session, fingers]);
+  useEffect(() => fingers.follow(), [fingers]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -23,11 +23,10 @@ export default function Panel({ session, controls, width, height, live, onPress 
     const listening = new AbortController();
     const scene = () => latest.current;
     listen(panel.current, { session, fingers, scene, signal: listening.signal });
-    const unsubscribe = session.subscribe(fingers.review);
+    const stopFollowing = fingers.follow();
     return () => {
       listening.abort();
-      unsubscribe();
-      fingers.cancelAll();
+      stopFollowing();
     };
   }, [session]);
 

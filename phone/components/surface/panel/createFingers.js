@@ -37,6 +37,14 @@ export default function createFingers(session, { onPress, onEnd }) {
     hold.grip.move(interpolate(min, max, at), interpolate(min, max, at2));
   }
 
+  function dropDead() {
+    for (const [key, { grip }] of holds) if (!grip.active) up(key, true);
+  }
+
+  function cancelAll() {
+    for (const key of holds.keys()) up(key, true);
+  }
+
   return {
     down,
     move,
@@ -58,16 +66,20 @@ export default function createFingers(session, { onPress, onEnd }) {
       up("nudge");
     },
 
-    /** Call when the session changes: forgets the holds that it has ended. */
-    review() {
-      for (const [key, hold] of holds) {
-        if (hold.grip.active) hold.control = current(hold.control.id);
-        else up(key, true);
-      }
-    },
+    cancelAll,
 
-    cancelAll() {
-      for (const key of holds.keys()) up(key, true);
+    /** Forgets each hold that the session ends, until the function that it gives is called. */
+    follow() {
+      const unwatch = session.watch(dropDead);
+      const unsubscribe = session.subscribe(() => {
+        dropDead();
+        for (const hold of holds.values()) hold.control = current(hold.control.id);
+      });
+      return () => {
+        unwatch();
+        unsubscribe();
+        cancelAll();
+      };
     },
   };
 }

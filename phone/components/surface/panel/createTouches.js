@@ -77,20 +77,23 @@ export default function createTouches(session, cells, onPress) {
   const gesture = Gesture.Manual()
     .withTestId("panel")
     .shouldCancelWhenOutside(false)
-    .onTouchesDown(({ changedTouches }) => {
+    .onTouchesDown(({ changedTouches, numberOfTouches }, state) => {
       "worklet";
+      // Once it is active, no other gesture can take its fingers away.
+      if (numberOfTouches === changedTouches.length) state.activate();
       for (const touch of changedTouches) land(touch);
     })
     .onTouchesMove(({ changedTouches }) => {
       "worklet";
       for (const touch of changedTouches) slide(touch);
     })
-    .onTouchesUp(({ changedTouches }) => {
+    .onTouchesUp(({ changedTouches, numberOfTouches }, state) => {
       "worklet";
       for (const touch of changedTouches) {
         slide(touch);
         lift(touch.id, false);
       }
+      if (numberOfTouches === 0) state.end();
     })
     .onTouchesCancelled(({ changedTouches }) => {
       "worklet";
