@@ -25,7 +25,7 @@ export default function Publish({ overview }) {
           New interface
         </button>
       </header>
-      {addresses.every(({ address }) => isLoopback(address)) && <Unreachable bind={bind} />}
+      {!overview.reachable && <Unreachable bind={bind} />}
       <div className="publish">
         <main className="stack">
           {interfaces.map((entry) => (

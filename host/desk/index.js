@@ -46,8 +46,7 @@ export function createDesk(host) {
 
   async function handle(request, response) {
     if (!mayUseDesk(request)) {
-      const where = `${host.secure ? "https" : "http"}://localhost:${host.port}/desk`;
-      throw new Refusal(`The desk opens only on the host's own computer, at ${where}`, 403);
+      throw new Refusal(`The desk opens only on the host's own computer, at ${host.deskUrl}`, 403);
     }
     const path = pathOf(request);
     if (request.method === "GET" && /^\/desk\/?$/.test(path)) {

@@ -1,4 +1,6 @@
+import { isLoopback } from "../../protocol/links.js";
 import { reachableAddresses } from "../network/addresses.js";
+import { phoneAddresses } from "../web/phoneAddresses.js";
 
 /** Gives `read()`, which is all that the publish window shows, and `close()`. */
 export function watchOverview(host) {
@@ -17,8 +19,8 @@ export function watchOverview(host) {
       bind: host.bind,
       port: host.port,
       secure: host.secure,
-      tlsNames: host.tlsNames,
-      addresses,
+      addresses: phoneAddresses(host, addresses),
+      reachable: addresses.some(({ address }) => !isLoopback(address)),
       uplink: host.uplink.status(),
       interfaces: host.library.list().map((entry) => ({
         id: entry.id,
