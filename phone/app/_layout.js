@@ -14,7 +14,7 @@ import loadFonts from "../utils/loadFonts";
 const KIOSK = "(screens)/kiosk";
 
 /** A swipe from the edge must move a fader, and not leave the show. */
-const SURFACES = [KIOSK, "(screens)/surface", "r/[linkId]"];
+const SURFACES = [KIOSK, "(screens)/surface", "(screens)/standalone/play", "r/[linkId]"];
 
 const THEME = {
   ...DarkTheme,

@@ -1,14 +1,22 @@
 import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { ATTEMPT_MS } from "../../../protocol/timing.js";
 import SurfaceScreen from "../../components/surface/SurfaceScreen";
 import useHostSession from "../../hooks/useHostSession";
-import useHosts from "../../stores/hosts";
+import useHosts, { updateRecent } from "../../stores/hosts";
 import { backToConnect } from "../../utils/connect/routes";
+import { whoIsAt } from "../../utils/hostApi";
 
 export default function HostSurfaceRoute() {
   const params = useLocalSearchParams();
   const host = useHosts(({ hosts }) => hosts.find(({ id }) => id === params.host));
   if (!host) return <Redirect href="/connect" />;
   return <HostSurface host={host} interfaceId={params.interface} />;
+}
+
+/** The designer may have added an interface since the surface opened. */
+async function refreshInterfaces(host) {
+  const answer = await whoIsAt(host, ATTEMPT_MS);
+  if (answer.host) updateRecent(answer.host);
 }
 
 function HostSurface({ host, interfaceId }) {
@@ -18,6 +26,7 @@ function HostSurface({ host, interfaceId }) {
       title={host.name}
       interfaces={host.interfaces}
       onSwitch={(id) => router.setParams({ interface: id })}
+      onMenu={() => refreshInterfaces(host)}
       onLeave={backToConnect}
     />
   );

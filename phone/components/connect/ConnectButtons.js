@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { Pressable, StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 import colors from "../../assets/constants/colors";
 import sizes from "../../assets/constants/sizes";
 import Button from "../common/Button";
@@ -18,6 +18,7 @@ const QR_MARK =
 export default function ConnectButtons() {
   return (
     <View style={styles.row}>
+      <Fade />
       <Button
         label="Enter address"
         tone="secondary"
@@ -46,18 +47,38 @@ export default function ConnectButtons() {
   );
 }
 
+/** Dims the cards that pass under the buttons. */
+function Fade() {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.fade]}>
+      <Svg width="100%" height="100%" aria-hidden>
+        <Defs>
+          <LinearGradient id="fade" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={colors.ground} stopOpacity={0} />
+            <Stop offset={0.4} stopColor={colors.ground} stopOpacity={0.85} />
+            <Stop offset={1} stopColor={colors.ground} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#fade)" />
+      </Svg>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     position: "absolute",
-    left: sizes.gutter,
-    right: sizes.gutter,
-    bottom: sizes.gutter,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: sizes.gutter,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
     gap: 12,
     pointerEvents: "box-none",
   },
+  fade: { pointerEvents: "none" },
   pill: { flexShrink: 1, borderRadius: ROUND / 2, borderWidth: 1, borderColor: colors.line },
   round: {
     width: ROUND,

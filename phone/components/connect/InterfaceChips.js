@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     minWidth: sizes.target,
     maxWidth: "100%",
+    paddingVertical: 4,
     justifyContent: "center",
   },
   chip: {

@@ -64,6 +64,10 @@ export default function PullList({ refreshing, onRefresh, contentStyle, children
   );
 
   const armed = drawn >= REST;
+  const lowered = [
+    { transform: [{ translateY: Math.max(drawn, refreshing ? REST : 0) }] },
+    drawn === 0 && styles.settling,
+  ];
   return (
     <View style={styles.frame}>
       <style>{TOUCH_RULES}</style>
@@ -71,12 +75,12 @@ export default function PullList({ refreshing, onRefresh, contentStyle, children
         ref={list}
         testID="host-list"
         style={styles.list}
-        contentContainerStyle={contentStyle}
+        contentContainerStyle={[contentStyle, lowered]}
       >
         {children}
       </ScrollView>
       {(refreshing || drawn > 0) && (
-        <View style={[styles.disc, { transform: [{ translateY: refreshing ? REST : drawn }] }]}>
+        <View style={[styles.disc, lowered]}>
           {refreshing ? (
             <ActivityIndicator
               testID="refresh-spinner"
@@ -98,6 +102,7 @@ export default function PullList({ refreshing, onRefresh, contentStyle, children
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   list: { overscrollBehaviorY: "contain" },
+  settling: { transitionProperty: "transform", transitionDuration: "150ms" },
   disc: {
     position: "absolute",
     top: -40,

@@ -19,12 +19,13 @@ const DELETE_WIDTH = 104;
  */
 export default memo(function RecentHost(props) {
   return (
-    <View style={[styles.window, props.lifted && styles.lifted]}>
+    <View style={styles.window}>
       <View style={styles.track}>
         <SwipeableItem snapPointsLeft={[DELETE_WIDTH]} overSwipe={0} swipeEnabled={!props.lifted}>
           <SlidingRow {...props} />
         </SwipeableItem>
       </View>
+      {props.lifted && <View style={[StyleSheet.absoluteFill, styles.lifted]} />}
     </View>
   );
 });
@@ -99,7 +100,7 @@ function SlidingRow({ host, index, last, foundAt, answer, editing, onGrip }) {
 
 const styles = StyleSheet.create({
   window: { marginBottom: 12, overflow: "hidden", borderRadius: sizes.radius },
-  lifted: { outlineWidth: 1, outlineOffset: -1, outlineStyle: "solid", outlineColor: colors.mint },
+  lifted: { borderWidth: 1, borderRadius: sizes.radius, borderColor: colors.mint },
   track: { marginRight: -DELETE_WIDTH },
   row: { flexDirection: "row" },
   card: { flex: 1 },

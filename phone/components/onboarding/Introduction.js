@@ -21,7 +21,7 @@ const PAGES = [
   {
     Picture: PlayPicture,
     title: "Play the show",
-    detail: "Every device stays in step. While the dot is green, the host is hearing you.",
+    detail: "Every device stays in step. A green dot means that you are live.",
   },
 ];
 

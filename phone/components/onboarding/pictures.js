@@ -136,14 +136,16 @@ export function FindPicture({ width }) {
 export function PlayPicture({ width }) {
   return (
     <Canvas width={width}>
-      <Rect x={4} y={10} width={256} height={166} rx={14} {...OUTLINE} />
-      <Circle cx={28} cy={30} r={9} fill={mint} opacity={0.25} />
-      <Circle cx={28} cy={30} r={4.5} fill={mint} />
-      <Rect x={44} y={27} width={56} height={6} rx={3} fill={line} />
-      <Controls transform="translate(20 48) scale(1.12)" />
-      <Rect x={150} y={142} width={166} height={88} rx={14} {...OUTLINE} />
-      <Circle cx={164} cy={157} r={3.5} fill={mint} />
-      <Controls transform="translate(175 153) scale(0.65)" />
+      <G transform="translate(56 -6)">
+        <Rect x={4} y={10} width={256} height={166} rx={14} {...OUTLINE} />
+        <Circle cx={28} cy={30} r={9} fill={mint} opacity={0.25} />
+        <Circle cx={28} cy={30} r={4.5} fill={mint} />
+        <Rect x={44} y={27} width={56} height={6} rx={3} fill={line} />
+        <Controls transform="translate(20 48) scale(1.12)" />
+      </G>
+      <Rect x={4} y={146} width={166} height={88} rx={14} {...OUTLINE} />
+      <Circle cx={18} cy={161} r={3.5} fill={mint} />
+      <Controls transform="translate(29 157) scale(0.65)" />
     </Canvas>
   );
 }

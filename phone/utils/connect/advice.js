@@ -55,8 +55,8 @@ export function absenceOf(host, answer) {
   const where = shownAddress(host);
   if (answer.host) return `Another host, “${answer.host.name}”, is now at ${where}`;
   return {
-    silent: `Cannot reach host: nothing answers at ${where}. Check the Wi-Fi and the firewall.`,
-    refused: `Cannot reach host: ${where} refuses. Is the host running?`,
+    silent: `Cannot reach host: no answer from ${where}`,
+    refused: `Cannot reach host: ${where} refused the connection`,
     stranger: `Cannot reach host: another program is now at ${where}`,
   }[answer.cause];
 }
