@@ -9,6 +9,8 @@ import colors from "../assets/constants/colors";
 import Overlays from "../components/common/Overlays";
 import { storesLoaded } from "../stores";
 import useKiosk from "../stores/kiosk";
+// It must listen for the browser's Back before the router does.
+import "../utils/historyGate";
 import loadFonts from "../utils/loadFonts";
 
 const KIOSK = "(screens)/kiosk";

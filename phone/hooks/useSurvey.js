@@ -1,23 +1,18 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
-import { AppState } from "react-native";
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import createSurvey from "../utils/connect/survey";
+import useAppActive from "./useAppActive";
 
 /** Looks for hosts while the screen is in view. Gives the survey's state, and `refresh`. */
 export default function useSurvey() {
   const [survey] = useState(createSurvey);
-  useFocusEffect(
-    useCallback(() => {
-      survey.start();
-      const change = AppState.addEventListener("change", (state) =>
-        state === "active" ? survey.start() : survey.stop(),
-      );
-      return () => {
-        change.remove();
-        survey.stop();
-      };
-    }, [survey]),
-  );
+  const focused = useIsFocused();
+  const active = useAppActive();
+  useEffect(() => {
+    if (!focused || !active) return;
+    survey.start();
+    return survey.stop;
+  }, [survey, focused, active]);
   return { ...useStore(survey.store), refresh: survey.refresh };
 }

@@ -40,6 +40,8 @@ export async function renderApp(initialUrl = "/") {
   const app = renderRouter(APP_FOLDER, { initialUrl });
   // It has switched to fake timers. The app has set none yet, since it waits for its stores.
   jest.useRealTimers();
+  // Real sockets change the screen whenever they like, and not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await waitFor(
     () => expect(screen.UNSAFE_root.findAllByType("RNSScreen")).not.toEqual([]),
     PATIENTLY,

@@ -119,10 +119,10 @@ export default function createSurvey() {
     store,
     start() {
       const onError = (problem) => store.setState({ problem });
-      browser ??= keepBrowsing({ onScan, onFound, onGone, onError });
+      browser = keepBrowsing({ onScan, onFound, onGone, onError });
     },
     stop() {
-      browser?.stop();
+      browser.stop();
       browser = null;
       timers.forEach(clearTimeout);
       timers.clear();
