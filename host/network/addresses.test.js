@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import os from "node:os";
 import { afterEach, mock, test } from "node:test";
 import { discoverableAddresses, reachableAddresses } from "./addresses.js";
+import { systemEntries } from "./systemEntries.js";
 
 const NO_MAC = "00:00:00:00:00:00";
 const MASKS = { 8: "255.0.0.0", 16: "255.255.0.0", 24: "255.255.255.0", 32: "255.255.255.255" };
@@ -20,6 +21,7 @@ function computerWith(...adapters) {
 }
 afterEach(() => mock.restoreAll());
 
+const discoverable = (bind) => discoverableAddresses(bind, systemEntries());
 const adaptersOf = (list) => list.map(({ adapter }) => adapter);
 
 const COMPUTERS = {
@@ -77,8 +79,8 @@ for (const [situation, [likeliest, ...others]] of Object.entries(COMPUTERS)) {
 
 test("mDNS keeps out of a VPN, unless the host is bound to it", () => {
   computerWith(["tun0", "10.8.0.2/24", NO_MAC], ["eth0", "192.168.1.20/24"]);
-  assert.deepEqual(adaptersOf(discoverableAddresses()), ["eth0"]);
-  assert.deepEqual(adaptersOf(discoverableAddresses("10.8.0.2")), ["tun0"]);
+  assert.deepEqual(adaptersOf(discoverable()), ["eth0"]);
+  assert.deepEqual(adaptersOf(discoverable("10.8.0.2")), ["tun0"]);
 });
 
 test("a bound host has that address only, and on loopback nowhere to advertise", () => {
@@ -87,7 +89,7 @@ test("a bound host has that address only, and on loopback nowhere to advertise",
   const loopbacks = { "127.0.0.1": "127.0.0.1", localhost: "localhost", "::1": "[::1]" };
   for (const [bind, address] of Object.entries(loopbacks)) {
     assert.deepEqual(reachableAddresses(bind), [{ address, adapter: "this computer only" }]);
-    assert.deepEqual(discoverableAddresses(bind), []);
+    assert.deepEqual(discoverable(bind), []);
   }
 });
 

@@ -1,13 +1,14 @@
 import { EventEmitter } from "node:events";
 import { isDeepStrictEqual } from "node:util";
+import { isLoopback } from "../../protocol/links.js";
 import { sharesSubnet } from "./adapters.js";
 import { discoverableAddresses, reachableAddresses, urlAddress } from "./addresses.js";
 import { openLink } from "./link.js";
 import { createNeighbours } from "./neighbours.js";
 import { recordsOf } from "./records.js";
+import { systemEntries } from "./systemEntries.js";
+import { watchAdapters } from "./watchAdapters.js";
 
-// Node has no event for a change of address.
-const CHECK_ADDRESSES_MS = 1000;
 const ASK_WHEN_IDLE_MS = 10_000;
 const ASK_GAP_MS = 1000;
 
@@ -20,7 +21,8 @@ export function startDiscovery(host, { enabled }) {
   const neighbours = createNeighbours();
   const links = new Map();
   const warned = new Set();
-  let reachable = reachableAddresses(host.bind);
+  const atStart = systemEntries();
+  let reachable = reachableAddresses(host.bind, atStart);
   let askedAt = -Infinity;
 
   function open(entry, addresses) {
@@ -38,8 +40,8 @@ export function startDiscovery(host, { enabled }) {
     return { ...link, entry };
   }
 
-  function followAdapters() {
-    const entries = discoverableAddresses(host.bind);
+  function followAdapters(all) {
+    const entries = enabled ? discoverableAddresses(host.bind, all) : [];
     const wanted = new Map(
       entries.map((entry) => {
         // Wi-Fi and a cable into one network must say the same, or each would flush the other.
@@ -57,10 +59,10 @@ export function startDiscovery(host, { enabled }) {
     for (const [key, openIt] of wanted) if (!links.has(key)) links.set(key, openIt());
   }
 
-  function checkAddresses() {
-    if (enabled) followAdapters();
+  function onChange(all) {
+    followAdapters(all);
     const previous = reachable;
-    reachable = reachableAddresses(host.bind);
+    reachable = reachableAddresses(host.bind, all);
     if (!isDeepStrictEqual(previous, reachable)) events.emit("addresses", reachable);
   }
 
@@ -71,11 +73,11 @@ export function startDiscovery(host, { enabled }) {
     for (const link of links.values()) link.ask();
   }
 
-  checkAddresses();
-  const timers = [
-    setInterval(checkAddresses, CHECK_ADDRESSES_MS),
-    setInterval(ask, ASK_WHEN_IDLE_MS),
-  ];
+  followAdapters(atStart);
+  const timer = setInterval(ask, ASK_WHEN_IDLE_MS);
+  const onError = ({ message }) =>
+    host.log.warn(`Changes of address are no longer followed: ${message}`);
+  const stopWatching = isLoopback(host.bind) ? null : watchAdapters(atStart, { onChange, onError });
 
   return Object.assign(events, {
     /** This host, at the address that the asker reached it by, and then the others. */
@@ -86,10 +88,10 @@ export function startDiscovery(host, { enabled }) {
       return [{ id, name, version, secure, address, port }, ...neighbours.list(address)];
     },
     async close() {
-      timers.forEach(clearInterval);
+      clearInterval(timer);
       const closing = [...links.values()].map((link) => link.close({ goodbye: true }));
       links.clear();
-      await Promise.all(closing);
+      await Promise.all([...closing, stopWatching?.()]);
     },
   });
 }
