@@ -1,4 +1,5 @@
 // Network namespaces: computers of a test's own, so that multicast and broadcast never leave it.
+import assert from "node:assert/strict";
 import { execFileSync, spawnSync } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { run } from "./processes.js";
@@ -49,4 +50,9 @@ export function linkNamespaces(one, other) {
     if (address) namespace.ip("address", "add", address, "brd", "+", "dev", adapter);
     namespace.ip("link", "set", adapter, "up");
   }
+  // The kernel may take a second to notice the cable, and until then Node does not list the adapter.
+  const isUp = ({ namespace, adapter }) =>
+    namespace.ip("link", "show", adapter).includes("state UP");
+  const giveUpAt = Date.now() + 20_000;
+  while (![one, other].every(isUp)) assert.ok(Date.now() < giveUpAt, "The link never came up");
 }

@@ -1,6 +1,7 @@
 // A host as DNS-SD records (RFC 6763), in the form of the dns-packet package.
 import { readAdvert, writeAdvert } from "../../protocol/advert.js";
-import { isLoopback, isPort, SERVICE_TYPE } from "../../protocol/links.js";
+import { isPort, SERVICE_TYPE } from "../../protocol/links.js";
+import { phoneAddresses } from "../web/phoneAddresses.js";
 
 export const SERVICE = `_${SERVICE_TYPE}._tcp.local`;
 const ALL_SERVICES = "_services._dns-sd._udp.local";
@@ -23,12 +24,11 @@ export function recordsOf(host, addresses) {
   const instance = `${instanceLabel(host.name, tag)}.${SERVICE}`;
   // Claiming the computer's own name would make macOS or Avahi see a clash and rename it.
   const target = `omdc-${tag}.local`;
-  // A certificate seldom covers an address, so its names go first.
-  const names = host.secure ? host.tlsNames.filter((n) => !n.includes("*") && !isLoopback(n)) : [];
-  const txt = writeAdvert({
-    ...host,
-    addresses: [...new Set([...names.slice(0, 2), ...addresses])],
-  });
+  const offered = phoneAddresses(
+    host,
+    addresses.map((address) => ({ address })),
+  );
+  const txt = writeAdvert({ ...host, addresses: offered.map(({ address }) => address) });
   return [
     { type: "PTR", name: SERVICE, data: instance },
     { type: "SRV", name: instance, data: { target, port: host.port }, flush: true },
