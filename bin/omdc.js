@@ -2,7 +2,9 @@
 import { Command } from "commander";
 import addCheckCommand from "../host/commands/check.js";
 import addServeCommand from "../host/commands/serve.js";
+import addAccountCommands from "../host/remote/commands.js";
 import { version } from "../host/version.js";
+import addRelayCommands from "../relay/commands.js";
 import { Refusal } from "../server/refusal.js";
 
 const program = new Command("omdc")
@@ -11,7 +13,8 @@ const program = new Command("omdc")
   // The host and the relay both have --port, and each must get its own.
   .enablePositionalOptions();
 
-for (const addCommand of [addServeCommand, addCheckCommand]) addCommand(program);
+for (const addCommand of [addServeCommand, addCheckCommand, addAccountCommands, addRelayCommands])
+  addCommand(program);
 
 try {
   await program.parseAsync();

@@ -9,6 +9,7 @@ import { addTemplatesIfEmpty } from "./interfaces/files.js";
 import { openLibrary } from "./interfaces/library.js";
 import { startDiscovery } from "./network/discovery.js";
 import { createOutputs } from "./outputs/index.js";
+import { startUplink } from "./remote/uplink.js";
 import { createStage } from "./stage/index.js";
 import { version } from "./version.js";
 import { createAdmission } from "./web/admission.js";
@@ -62,6 +63,8 @@ async function assemble(host, options, onClose) {
   Object.assign(host, { port, library, outputs, stage });
   state.keep(() => ({ port: kept, values: stage.save(), outputs: outputs.save() }));
 
+  host.uplink = startUplink(host);
+  onClose(() => host.uplink.close());
   host.discovery = startDiscovery(host, { enabled: options.discovery });
   onClose(() => host.discovery.close());
   onClose(async () => (await desk)?.close());

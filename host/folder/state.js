@@ -1,3 +1,4 @@
+import { copyFile } from "node:fs/promises";
 import path from "node:path";
 import { throttle } from "../throttle.js";
 import { readStored, writeStored } from "./stored.js";
@@ -6,16 +7,26 @@ import { readStored, writeStored } from "./stored.js";
 const SAVE_MS = 400;
 const RETRY_MS = 2000;
 
+async function readSaved(file, log) {
+  let damage;
+  const saved = await readStored(file, (cause) => (damage = cause));
+  if (damage) {
+    log.warn(`Cannot use ${file}: ${damage}. Controls start at the values in their files.`);
+    // The next save replaces it, and a newer version of the host may still be able to read it.
+    await copyFile(file, `${file}.unreadable`).catch(() => {});
+  }
+  return saved ?? {};
+}
+
 /**
  * The values, DMX levels and port that outlive a restart. No failure here stops the show. `saved` is
  * from the last run; after `keep(collect)`, each `touch()` has what `collect()` gives written soon.
  */
 export async function openState(stateFolder, log) {
   const file = path.join(stateFolder, "state.json");
-  const saved = await readStored(file, (cause) =>
-    log.warn(`Cannot use ${file}: ${cause}. Controls start at the values in their files.`),
-  );
+  const saved = await readSaved(file, log);
   let collect;
+  let open = false;
   let writing = null;
   let stale = false;
   let failing = false;
@@ -48,14 +59,13 @@ export async function openState(stateFolder, log) {
     });
   });
 
-  let open = false;
   function touch() {
     stale = true;
     if (open) saving.request();
   }
 
   return {
-    saved: saved ?? {},
+    saved,
     touch,
     keep(collector) {
       collect = collector;

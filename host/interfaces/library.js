@@ -87,7 +87,6 @@ export async function openLibrary({ folder, stateFolder, log }) {
 
   async function takeBroken(found, problem) {
     const { id, file } = found;
-    if (entries.get(id)?.problem === problem) return;
     const entry = { ...(entries.get(id) ?? (await recall(found))), id, file, problem };
     publish(entry);
     const outcome = entry.definition
@@ -98,12 +97,14 @@ export async function openLibrary({ folder, stateFolder, log }) {
 
   async function refresh(found, urgent) {
     const { id, file, stamp } = found;
-    if (stamp === stamps.get(id)) return void doubts.delete(id);
+    if (!urgent && stamp === stamps.get(id)) return void doubts.delete(id);
     if (!urgent && doubts.get(id)?.news === stamp && !isConfirmed(id, stamp)) return;
     const loaded = await load(file);
     if (loaded.definition) await takeGood(found, loaded);
-    else if (urgent || isConfirmed(id, stamp)) await takeBroken(found, loaded.problem);
-    else return;
+    else if (loaded.problem !== entries.get(id)?.problem) {
+      if (!urgent && !isConfirmed(id, stamp)) return;
+      await takeBroken(found, loaded.problem);
+    }
     doubts.delete(id);
     // Another program may have had it locked, which ends without a trace in the stamp.
     if (!loaded.unread) stamps.set(id, stamp);

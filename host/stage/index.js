@@ -25,11 +25,11 @@ export function createStage({ library, outputs, saved, onChange }) {
       rooms.get(id).close(CLOSE.notFound, "This interface was removed from the host");
       rooms.delete(id);
       outputs.unload(id);
-    } else if (entry.definition && entry.rev !== rooms.get(id)?.rev) {
+    } else if (entry.definition) {
       if (!rooms.has(id))
         rooms.set(id, createRoom({ id, outputs, saved: unclaimed.get(id), onChange }));
       unclaimed.delete(id);
-      Object.assign(rooms.get(id), { rev: entry.rev }).load(entry);
+      rooms.get(id).load(entry);
     }
     onChange();
   }

@@ -47,6 +47,8 @@ export function createRoom({ id, outputs, saved, onChange }) {
     save: board.save,
 
     load({ title, rev, definition }) {
+      // A broken save changes the entry, but not what is live.
+      if (rev === heading?.rev) return;
       board.load(definition);
       outputs.load(id, definition);
       burst.flush();

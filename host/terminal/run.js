@@ -33,6 +33,8 @@ export async function runHost({ folder = defaultFolder(), open, ...options }) {
     process.exit(0);
   }
   for (const signal of QUIT_SIGNALS) process.on(signal, quit);
+  // A fault in one part is no reason to freeze every fader and leave every button down.
+  process.on("uncaughtException", (error) => log.warn(`Unexpected fault: ${error?.stack}`));
 
   log.info(`${host.name} is serving ${host.folder}`);
   printAddresses(host);
