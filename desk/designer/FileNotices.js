@@ -20,9 +20,8 @@ export default function FileNotices() {
         </Notice>
       )}
       {conflict && (
-        <Notice tone="amber" title="The file is not as it was when you opened it">
+        <Notice tone="amber" title="This cannot be saved over the file">
           <p className="lines">{conflict}</p>
-          <p>It will not be overwritten, and all that you see here is kept.</p>
           <div className="row">
             <button disabled={saving} onClick={keepAsCopy}>
               Save mine as a copy

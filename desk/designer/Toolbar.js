@@ -5,19 +5,22 @@ import useDraft from "./draft";
 
 const GRIDS = [16, 32, 48, 64, 128, 256];
 
+/** The arrow keys then move the new control. */
+function addAndFocus(kind) {
+  add(kind);
+  document.querySelector(".board").focus();
+}
+
 export default function Toolbar() {
   const columns = useDraft((state) => state.columns);
   return (
-    <div className="row spread">
-      <div className="row tight" role="group" aria-label="Add a control">
-        {KINDS.map((kind) => (
-          <button key={kind} aria-label={`Add ${kind}`} onClick={() => add(kind)}>
-            + {kindName(kind)}
-          </button>
-        ))}
-      </div>
+    <div className="row toolbar">
+      {KINDS.map((kind) => (
+        <button key={kind} aria-label={`Add ${kind}`} onClick={() => addAndFocus(kind)}>
+          + {kindName(kind)}
+        </button>
+      ))}
       <select
-        className="fit"
         aria-label="Grid"
         value={columns}
         onChange={({ target }) => useDraft.setState({ columns: Number(target.value) })}

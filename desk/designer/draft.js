@@ -90,8 +90,9 @@ export function adopt({ file, version }) {
   });
 }
 
-/** Opens the form that holds a problem's field. */
+/** Opens the form that holds a problem, at its first wrong field. */
 export function reveal({ path: [section, index] }) {
   if (section === "controls" && index !== undefined) select(index);
   else setState({ panel: section === "targets" ? "Targets" : "Interface" });
+  requestAnimationFrame(() => document.querySelector('[aria-invalid="true"]')?.focus());
 }

@@ -20,8 +20,8 @@ export async function compareWithDisk() {
     else setState({ conflict: "The file was changed by something else while you were editing." });
   } catch (error) {
     if (outdated()) return;
-    const field = getState().file && error.status ? "conflict" : "failure";
-    setState({ [field]: error.message });
+    if (!getState().file) setState({ failure: error.message });
+    else if (error.status) setState({ conflict: error.message });
   }
 }
 

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import usePoll from "../usePoll";
 
+const WAYS = { out: "to", in: "from" };
+
 const clock = new Intl.DateTimeFormat(undefined, {
   hour: "2-digit",
   minute: "2-digit",
@@ -28,7 +30,7 @@ export default function Monitor() {
           {messages.toReversed().map(({ at, direction, target, text }, index) => (
             <li key={index}>
               <span className="hint">
-                {clock.format(at)} <b className={direction}>{direction}</b> {target}
+                {clock.format(at)} <b className={direction}>{WAYS[direction]}</b> {target}
               </span>{" "}
               <span>{text}</span>
             </li>

@@ -45,7 +45,7 @@ export default function Publish({ overview }) {
         </main>
         <aside className="stack">
           <Network addresses={addresses} chosen={chosen} onChoose={choose} />
-          {wantsRemote && <Uplink uplink={uplink} />}
+          {wantsRemote && <Uplink uplink={uplink} folder={folder} />}
           <Monitor />
         </aside>
       </div>

@@ -10,7 +10,7 @@ export default function ScanCode({ url, title, testId }) {
   return (
     <>
       <button
-        className="bare zoom"
+        className="zoom"
         aria-label={`Enlarge the code of ${title}`}
         onClick={() => setLarge(true)}
       >

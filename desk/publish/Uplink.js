@@ -1,7 +1,7 @@
 import Status from "../common/Status";
 
 /** Shown only once remote links are wanted, so that local use never hears of an account. */
-export default function Uplink({ uplink: { state, server, user, problem } }) {
+export default function Uplink({ uplink: { state, server, user, problem }, folder }) {
   const [tone, words] = {
     "signed-out": ["", "Not signed in to a relay"],
     connecting: ["amber", `Connecting to ${server}`],
@@ -15,7 +15,8 @@ export default function Uplink({ uplink: { state, server, user, problem } }) {
       {problem && <p className="hint">{problem}</p>}
       {(state === "signed-out" || state === "refused") && (
         <p className="hint">
-          A public interface gets its link once you run <code>omdc login URL --user NAME</code>.
+          To give public interfaces their links, run{" "}
+          <code className="command">{`omdc login RELAY_URL "${folder}" --user NAME`}</code>
         </p>
       )}
     </section>

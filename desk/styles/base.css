@@ -30,6 +30,7 @@ a {
 }
 
 code {
+  display: inline-block;
   padding: 1px 4px;
   border-radius: 4px;
   background: var(--raised);

@@ -32,9 +32,13 @@
   min-height: 0;
 }
 
-.tight {
+.toolbar {
   gap: 4px;
 
+  & select {
+    width: auto;
+    margin-left: auto;
+  }
   & button {
     font-weight: 400;
   }
@@ -76,6 +80,9 @@
 .piece {
   position: absolute;
   contain: strict;
+  /* A label that waits for its text from feedback would otherwise be invisible. */
+  outline: 1px dashed var(--line);
+  outline-offset: -1px;
   cursor: move;
 
   & > * {

@@ -94,9 +94,6 @@ select {
     border-color: var(--red);
     outline-color: var(--red);
   }
-  &.fit {
-    width: auto;
-  }
 }
 
 .field {
@@ -162,6 +159,9 @@ select {
 
   & .field {
     flex: 1;
+  }
+  & .field + .field {
+    flex: 0.7;
   }
   & > :not(.field) {
     width: var(--control);

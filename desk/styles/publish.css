@@ -15,8 +15,11 @@
     grid-template-columns: minmax(0, 1fr);
 
     & aside {
-      position: static;
-      max-height: none;
+      display: contents;
+    }
+    /* The choice of address decides every code, so it comes before them. */
+    & aside > :first-child {
+      order: -1;
     }
   }
 }
@@ -79,6 +82,12 @@ button.zoom {
 
 .adapter .hint {
   margin-left: 4px;
+}
+
+.command {
+  display: block;
+  margin-top: 4px;
+  padding: 8px;
 }
 
 summary {

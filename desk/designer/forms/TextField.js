@@ -25,15 +25,17 @@ export default function TextField({
   const [typed, setTyped] = useState(null);
   const isRaw = typeof value === "string";
   const shown = isRaw ? value : value === undefined ? "" : show(value);
+  const error = value === "" ? problem && "Is needed" : (isRaw && read(value).error) || problem;
 
   function change({ target: { value: text } }) {
-    const next = text === "" ? empty : (read(text).value ?? text);
+    const meant = read(text).value ?? text.trim();
+    const next = meant === "" ? empty : meant;
     setTyped({ text, value: next });
     write(next, { gesture: JSON.stringify(path) });
   }
 
   return (
-    <Field label={label} wide={wide} error={(isRaw && read(value).error) || problem}>
+    <Field label={label} wide={wide} error={error}>
       {(ties) => (
         <input
           {...ties}

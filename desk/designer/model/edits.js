@@ -58,9 +58,9 @@ export function restack(file, from, to) {
 
 function firstSend(control, to, target) {
   const address = `/${(control.id ?? control.kind).replace(/[^\w-]/g, "_")}`;
-  if (control.kind === "label") return { to, feedback: address };
+  const osc = control.kind === "label" ? { feedback: address } : { address };
   // A MIDI number or DMX channel is left for the user: a guess would move something on stage.
-  return { to, ...{ osc: { address }, midi: { channel: 1, cc: "" }, dmx: {} }[familyOf(target)] };
+  return { to, ...{ osc, midi: { channel: 1, cc: "" }, dmx: {} }[familyOf(target)] };
 }
 
 export function addSend(file, index) {
