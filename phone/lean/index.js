@@ -7,6 +7,8 @@ import createSession from "../utils/session/createSession";
 import socketTransport from "../utils/session/socketTransport";
 import LeanPage from "./LeanPage";
 
+const PATIENCE_MS = 150;
+
 const root = createRoot(document.getElementById("root"));
 const locate = (id) => location.origin.replace("http", "ws") + interfacePath(id);
 const transport = socketTransport({ locate, connect });
@@ -23,7 +25,15 @@ function open(interfaceId) {
     history.replaceState(history.state, "", interfacePath(id));
     open(id);
   }
-  root.render(<LeanPage session={session} onSwitch={switchTo} />);
+
+  // The layout is usually here already, and drawing "Connecting" first would only hold it up.
+  function draw() {
+    clearTimeout(patience);
+    unsubscribe();
+    root.render(<LeanPage session={session} onSwitch={switchTo} />);
+  }
+  const patience = setTimeout(draw, PATIENCE_MS);
+  const unsubscribe = session.subscribe(draw);
 }
 
 open(idInPath("i", location.pathname));

@@ -34,7 +34,8 @@ function draw(control, { width, height }, { plated, grey }) {
   const frame = frameOf(control, Math.min(width, height), palette);
   const inner = { width: width - 2 * frame.borderWidth, height: height - 2 * frame.borderWidth };
   const upright = control.orientation === "v";
-  const shape = { ...inner, upright, palette, plated, digits: digitsOf(control) };
+  const radius = Math.max(0, (frame.borderRadius ?? 0) - 1);
+  const shape = { ...inner, radius, upright, palette, plated, digits: digitsOf(control) };
   const drawing = known ? DRAWINGS[control.kind] : inert;
   return {
     style: { width: Math.max(0, width), height: Math.max(0, height), ...frame },

@@ -14,8 +14,11 @@ function measure({ width, height }, share, most) {
 
 const switches = (key, off, on) => ({ off: { [key]: off }, on: { [key]: on } });
 
-const lamp = ({ width, height, palette }) =>
-  box(0, 0, width, height, { backgroundColor: palette.light }, switches("opacity", 0, 1));
+/** The whole key: `style` at rest, and the control's own colour when it is on. */
+function lamp({ width, height, radius, palette }, rest, style) {
+  const lights = switches("backgroundColor", rest, palette.light);
+  return box(0, 0, width, height, { borderRadius: radius, ...style }, lights);
+}
 
 function centredName({ width, height, palette }, { margin, size }, clear = margin) {
   const ink = switches("color", palette.text, palette.ink);
@@ -32,14 +35,12 @@ function cornerReadout({ width, palette, digits }, { margin, small }) {
 const clearOfCorner = ({ margin, small }) => margin * 0.75 + lineHeightOf(small);
 
 export function button(shape) {
-  const { width, height, palette } = shape;
+  const { height, palette } = shape;
   const sizes = measure(shape, 0.2, 56);
   const roomy = sizes.short >= 48;
   const lip = Math.round(clamp(height * 0.03, 1, 5));
-  const key = { backgroundColor: palette.dim, borderColor: palette.light, borderBottomWidth: lip };
   return [
-    box(0, 0, width, height, key),
-    lamp(shape),
+    lamp(shape, palette.dim, { borderColor: palette.light, borderBottomWidth: lip }),
     centredName(shape, sizes, roomy ? clearOfCorner(sizes) : undefined),
     roomy && cornerReadout(shape, sizes),
   ];
@@ -50,8 +51,8 @@ export function pad(shape) {
   const sizes = measure(shape, 0.17, 32);
   const roomy = sizes.short >= 48;
   return [
-    box(0, 0, width, height, gradient("bottom", palette.dim, palette.glow)),
-    lamp(shape),
+    { ...box(0, 0, width, height, gradient("bottom", palette.dim, palette.glow)), backdrop: true },
+    lamp(shape, "transparent"),
     centredName(shape, sizes, roomy ? clearOfCorner(sizes) : undefined),
     roomy && cornerReadout(shape, sizes),
   ];
@@ -67,7 +68,7 @@ export function toggle(shape) {
   const top = roomy ? margin * 0.75 + (lineHeightOf(small) - led) / 2 : margin;
   const pilot = { borderRadius: led / 2, borderWidth: 1, borderColor: palette.light };
   return [
-    lamp(shape),
+    lamp(shape, palette.well),
     box(
       margin,
       top,

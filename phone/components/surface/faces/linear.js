@@ -67,15 +67,17 @@ export function fader(shape) {
   const { upright, palette } = shape;
   const [length, breadth] = extent(shape);
   const cap = Math.round(clamp(length * 0.015, 2, 5));
-  const bar = {
-    ...(length < 60
-      ? { backgroundColor: palette.glow }
-      : gradient(upright ? "top" : "right", palette.dim, palette.glow)),
-    borderColor: palette.light,
-    [upright ? "borderTopWidth" : "borderRightWidth"]: cap,
-  };
+  const brim = `${(100 * (1 - cap / length)).toFixed(2)}%`;
+  const shades = [
+    palette.dim,
+    `${palette.glow} ${brim}`,
+    `${palette.light} ${brim}`,
+    palette.light,
+  ];
+  const bar = gradient(upright ? "top" : "right", ...shades);
+  const slides = travel(shape, length - cap);
   return [
-    placer(shape)(cap - length, 0, length, breadth, bar, travel(shape, length - cap)),
+    { ...placer(shape)(cap - length, 0, length, breadth, bar, slides), backdrop: true },
     scale(shape, 0, 0, length, Math.min(breadth * 0.16, 14)),
     ...(upright ? uprightWords(shape) : levelWords(shape)),
   ];

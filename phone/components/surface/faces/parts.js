@@ -1,5 +1,7 @@
-// What faces are made of. A part is `{ style }` with one of: `motion` (see motion.js), `name` (the
-// room for the control's label), `readout`, `arc` or `parts`. Styles mean the same on every platform.
+// What faces are made of. A part is `{ style }`, which means the same on every platform, and may have
+// a `motion` (see motion.js). It may hold `parts`, an `arc`, the `readout`, or the control's label,
+// for which `name` is the room. Only a `backdrop`, a gradient behind all else, may reach
+// outside the face.
 import { FIGURE, LEADING, LEAST_FONT } from "./lettering";
 
 export const box = (left, top, width, height, style, motion) => ({
@@ -48,6 +50,10 @@ export function readoutLine(left, top, width, size, digits, style, motion) {
   return fontSize >= LEAST_FONT && { ...line, readout: true };
 }
 
+export const gradient = (towards, ...stops) => ({
+  experimental_backgroundImage: `linear-gradient(to ${towards}, ${stops.join(", ")})`,
+});
+
 /** Hairlines that divide a box into equal spaces along "bottom" or "right", as one gradient. */
 export function rules(towards, length, spaces, color) {
   const percent = (pixels) => `${((pixels / length) * 100).toFixed(3)}%`;
@@ -56,9 +62,5 @@ export function rules(towards, length, spaces, color) {
     const [start, end] = [percent(from), percent(from + 1)];
     return `transparent ${start}, ${color} ${start}, ${color} ${end}, transparent ${end}`;
   });
-  return { experimental_backgroundImage: `linear-gradient(to ${towards}, ${stops.join(", ")})` };
+  return gradient(towards, ...stops);
 }
-
-export const gradient = (towards, from, to) => ({
-  experimental_backgroundImage: `linear-gradient(to ${towards}, ${from}, ${to})`,
-});

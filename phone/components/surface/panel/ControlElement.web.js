@@ -8,8 +8,8 @@ import { roleOf } from "./roles";
 
 const SHEET = `
 .omdc-control, .omdc-control * { box-sizing: border-box; border: 0 solid; pointer-events: none }
-.omdc-control { position: absolute; contain: strict; font-family: ${fonts.bold.fontFamily} }
-.omdc-control[tabindex] { pointer-events: auto; cursor: pointer; outline: none }
+.omdc-control { position: absolute; contain: size layout style; font-family: ${fonts.bold.fontFamily} }
+.omdc-control[tabindex] { background-repeat: no-repeat; pointer-events: auto; cursor: pointer; outline: none }
 .omdc-control:focus-visible { outline: 2px solid white; outline-offset: -2px }
 .omdc-line { white-space: pre; overflow: hidden; text-overflow: ellipsis; font-weight: 700 }
 .omdc-block { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden;
@@ -30,7 +30,7 @@ function write({ style }, values) {
     const value = values[key];
     if (key === "transform") style.transform = transformText(value);
     else if (key === "experimental_backgroundImage") style.backgroundImage = value;
-    else style[key] = key === "opacity" ? value : withUnit(value);
+    else style[key] = withUnit(value);
   }
 }
 
@@ -49,6 +49,7 @@ function build(parent, parts, path, changing) {
     const element = part.arc ? drawArc(part) : document.createElement("div");
     write(element, part.style);
     if (part.name) element.className = part.name.wrap ? "omdc-block" : "omdc-line";
+    if (part.name) write(element, { fontSize: part.name.size });
     if (part.readout) element.className = "omdc-readout";
     if (part.name || part.readout) element.append("");
     if (part.name || part.readout || part.motion) changing.push({ part, path: [...path, index] });
@@ -62,7 +63,15 @@ function templateOf(face, control) {
   const changing = [];
   element.className = "omdc-control";
   write(element, face.style);
-  build(element, face.parts, [], changing);
+  // As the control's own background it needs no layer and no clip, which cost every frame dearly.
+  const backdrop = face.parts.find((part) => part.backdrop);
+  element.style.backgroundImage = backdrop?.style.experimental_backgroundImage ?? "";
+  build(
+    element,
+    face.parts.filter((part) => part !== backdrop),
+    [],
+    changing,
+  );
   if (roleOf(control)) element.setAttribute("role", roleOf(control));
   if (isPlayable(control)) element.tabIndex = 0;
   if (isContinuous(control)) {
@@ -73,7 +82,7 @@ function templateOf(face, control) {
       control.orientation === "h" ? "horizontal" : "vertical",
     );
   }
-  return { element, changing };
+  return { element, changing, sliding: backdrop?.motion && backdrop };
 }
 
 const templates = new WeakMap();
@@ -86,6 +95,7 @@ export default class ControlElement {
     if (!templates.has(face)) templates.set(face, templateOf(face, control));
     const template = templates.get(face);
     this.control = control;
+    this.sliding = template.sliding;
     this.element = template.element.cloneNode(true);
     for (const { part, path } of template.changing) {
       const element = path.reduce((parent, index) => parent.children[index], this.element);
@@ -96,7 +106,12 @@ export default class ControlElement {
   }
 
   show(shown) {
-    const { control, element } = this;
+    const { control, element, sliding } = this;
+    if (sliding) {
+      const { left, top } = sliding.style;
+      const [{ translateX }, { translateY }] = styleAt(sliding.motion, control, shown).transform;
+      element.style.backgroundPosition = `${left + translateX}px ${top + translateY}px`;
+    }
     for (const part of this.moving) write(part.element, styleAt(part.motion, control, shown));
     if (isContinuous(control)) element.setAttribute("aria-valuenow", shown.v);
     else if (isPlayable(control)) {
@@ -120,7 +135,7 @@ export default class ControlElement {
     const { element, room } = this.name;
     const { fontSize, lines } = fitName(room, label);
     element.firstChild.data = label;
-    element.style.fontSize = `${fontSize}px`;
+    if (fontSize !== room.size || this.shown) element.style.fontSize = `${fontSize}px`;
     if (lines) element.style.webkitLineClamp = lines;
     // An empty label would leave its plate behind.
     if (!label || this.shown) element.style.visibility = label ? "" : "hidden";
