@@ -3,8 +3,6 @@ import { fromBuffer } from "osc-min";
 import { fitValue, fractionOf, interpolate, isOn, isSwitch } from "../../protocol/controls.js";
 import { argsOf, carriesValue, placeholderOf } from "../../protocol/sends.js";
 
-const MAX_LABEL_LENGTH = 200;
-
 const flatten = (packet) => (packet.elements ? packet.elements.flatMap(flatten) : [packet]);
 
 /** The messages in a packet, each `{ address, args: [{ value }] }`. Garbage holds none. */
@@ -58,7 +56,7 @@ function readArgs({ route, slots }, args) {
     const isAmount = Number.isFinite(received) || typeof received === "boolean";
     if (control.kind === "label") {
       if (typeof received !== "string" && !isAmount) return null;
-      change ??= { label: String(received).slice(0, MAX_LABEL_LENGTH).toWellFormed() };
+      change ??= { label: String(received) };
     } else {
       const value = isAmount ? controlValue(route, slot, received) : undefined;
       if (value === undefined) return null;

@@ -1,0 +1,57 @@
+import dgram from "node:dgram";
+import { once } from "node:events";
+import { encodeOsc } from "../../../protocol/osc.js";
+import { openClient } from "../../support/client.js";
+import { startHost } from "../../support/host.js";
+
+/** Controls are faders over the whole surface, unless they say otherwise. */
+export const showWith = (targets, controls) => ({
+  targets,
+  controls: controls.map((control) => ({ kind: "fader", x: 0, y: 0, w: 1, h: 1, ...control })),
+});
+
+/** A phone whose `play` resolves once the host has answered the touch. */
+export async function joinShow(port) {
+  const phone = await openClient(`ws://127.0.0.1:${port}/i/show`);
+  await phone.next("layout");
+  let count = 0;
+  phone.play = (id, v, v2) => {
+    const seq = ++count;
+    phone.touch(id, v, { v2, seq });
+    return phone.next("set", ({ ack }) => ack === seq);
+  };
+  return phone;
+}
+
+/** The real host with one interface, and a phone on it, until the test ends. */
+export async function startShow(t, show, options) {
+  const host = await startHost({ interfaces: { show }, ...options });
+  const phone = await joinShow(host.port);
+  t.after(() => {
+    phone.close();
+    return host.stop();
+  });
+  return { host, phone };
+}
+
+/** A UDP port on loopback that keeps each packet as `{ bytes, at, from }`, until the test ends. */
+export async function startDevice(t) {
+  const socket = dgram.createSocket("udp4");
+  const packets = [];
+  socket.on("message", (bytes, { port }) =>
+    packets.push({ bytes, at: performance.now(), from: port }),
+  );
+  await once(socket.bind(0, "127.0.0.1"), "listening");
+  t.after(() => socket.close());
+  const send = (bytes, port) => socket.send(bytes, port, "127.0.0.1");
+  return {
+    socket,
+    packets,
+    send,
+    port: socket.address().port,
+    say: (port, address, ...args) => send(encodeOsc({ address, args }), port),
+  };
+}
+
+/** How many times the host has printed the text. */
+export const timesSaid = (host, text) => host.output().split(text).length - 1;
