@@ -11,9 +11,7 @@ const NOTICES = {
   Source:
     "The app, the desktop host and the relay are one open-source project, " +
     "osc-midi-dmx-controller. The full licence is the LICENSE file in its source code.",
-  Privacy:
-    "There are no ads and no analytics. Only remote links need an account, and the camera is " +
-    "used only to scan QR codes.",
+  Privacy: "There are no ads and no analytics. The camera is used only to scan QR codes.",
   Credits:
     "The look and layout follow Peyara Remote Mouse (ayonshafiul/peyara-mouse-client on GitHub). " +
     "The typeface is Inter, under the SIL Open Font License. The icons are Feather, under the " +

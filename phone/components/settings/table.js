@@ -67,7 +67,7 @@ export default {
       name: "discovery",
       icon: "wifi",
       title: "Discovery",
-      detail: "Look for desktops on this Wi-Fi",
+      detail: "Look for desktops nearby",
     },
     { as: DefaultPort, href: "/default-port", icon: "hash", title: "Default port" },
     {
@@ -87,7 +87,7 @@ export default {
       color: colors.redText,
       title: "Delete all local data",
       warning:
-        "Recent hosts, setups, the kiosk, your settings and your sign-in are removed from this device. This cannot be undone.",
+        "Recent hosts, setups, the kiosk, settings and access to remote links are removed from this device. This cannot be undone.",
       accept: "Delete",
       remove: eraseStores,
       done: "All local data deleted",

@@ -1,4 +1,4 @@
-import { Redirect, Stack } from "expo-router";
+import { Redirect } from "expo-router";
 import { goBack } from "../../../components/common/Screen";
 import WithSetup from "../../../components/standalone/WithSetup";
 import SurfaceScreen from "../../../components/surface/SurfaceScreen";
@@ -17,10 +17,5 @@ export default function PlaySetup() {
 
 function Player({ setup }) {
   const session = useStandaloneSession(setup);
-  return (
-    <>
-      <Stack.Screen options={{ gestureEnabled: false }} />
-      <SurfaceScreen session={session} title={setup.name} onLeave={goBack} />
-    </>
-  );
+  return <SurfaceScreen session={session} title={setup.name} onLeave={goBack} />;
 }
