@@ -81,7 +81,7 @@ for (const [way, install] of Object.entries(WAYS)) {
     test("it has no React Native, tests or compiled code, and is under 60 MB", (t) => {
       const files = globSync("**", { cwd: target, dot: true, followSymbolicLinks: false });
       const unwanted =
-        /node_modules\/(react|expo|@expo|metro)[^/]*\/|config\.gypi$|controller\/(?!node_modules).*\.test\.js$/;
+        /\bnode_modules\/(react|expo|@expo|metro)[^/]*\/|config\.gypi$|controller\/(?!node_modules).*\.test\.js$/;
       assert.deepEqual(
         files.filter((file) => unwanted.test(file)),
         [],
