@@ -5,10 +5,6 @@ import { createLevels, dmxLevel, topOf } from "./dmxLevels.js";
 import { plainHost } from "./hostName.js";
 import { openLink } from "./udpLink.js";
 
-/** DMX carries at most 44 frames a second. */
-const FRAME_MS = 23;
-const IDLE_MS = 800;
-
 /** A change is sent three times, so that one lost packet does not leave a light wrong. */
 const FRAMES_PER_CHANGE = 3;
 
@@ -49,8 +45,7 @@ export function findOverlap(uses) {
  * packets that tell receivers that the universe was removed.
  */
 export function openUniverse(target, context, { encode, farewell = () => [] }) {
-  const { system, saved, previous, onChange, report, record } = context;
-  const { clock } = system;
+  const { system, frames, saved, previous, onChange, report, record } = context;
   // A universe that an edit aims elsewhere keeps its levels, since the faders still show them.
   const inherited = previous?.target.universe === target.universe ? previous.saved : undefined;
   const kept = typeof saved === "string" ? saved : inherited;
@@ -58,9 +53,6 @@ export function openUniverse(target, context, { encode, farewell = () => [] }) {
   let touched = typeof saved === "string";
   let framesOwed = 0;
   let count = 0;
-  let lastAt = -Infinity;
-  let timer;
-  let closed = false;
   const problems = { link: null, overlap: null };
 
   function note(change) {
@@ -81,24 +73,16 @@ export function openUniverse(target, context, { encode, farewell = () => [] }) {
     if (link.isReady()) link.send(encode(frame, count++));
   }
 
-  function tick() {
-    if (closed) return;
-    lastAt = clock.performance.now();
+  function onFrame(refresh) {
     if (levels.hasSteps()) framesOwed = Math.max(framesOwed, FRAMES_PER_CHANGE);
-    transmit(levels.nextFrame());
+    if (framesOwed || refresh) transmit(levels.nextFrame());
     framesOwed = Math.max(0, framesOwed - 1);
-    timer = clock.setTimeout(tick, framesOwed ? FRAME_MS : IDLE_MS);
+    return framesOwed > 0;
   }
 
-  function hurry(frames) {
-    const idle = framesOwed === 0;
-    framesOwed = Math.max(framesOwed, frames);
-    if (!idle) return;
-    clock.clearTimeout(timer);
-    const wait = Math.ceil(lastAt + FRAME_MS - clock.performance.now());
-    if (wait > 0) timer = clock.setTimeout(tick, wait);
-    // Not at once: the other channels of this touch (red, green, blue) belong in the same frame.
-    else queueMicrotask(tick);
+  function hurry(wanted) {
+    framesOwed = Math.max(framesOwed, wanted);
+    frames.hurry(onFrame);
   }
 
   link.start();
@@ -120,8 +104,7 @@ export function openUniverse(target, context, { encode, farewell = () => [] }) {
     save: () => (touched ? Buffer.from(levels.resting).toString("base64") : undefined),
 
     close({ quitting }) {
-      closed = true;
-      clock.clearTimeout(timer);
+      frames.leave(onFrame);
       // Receivers hold the last frame, which must not be one with a button still down.
       if (framesOwed) transmit(levels.current());
       if (touched && !quitting && link.isReady()) {

@@ -59,6 +59,19 @@ test("all the channels of one touch change in the same frame", async () => {
   assert.deepEqual(levelsIn(rig.sent[0], 5), [255, 255, 128, 0, 1]);
 });
 
+test("universes keep one beat, however far apart they were first touched", async () => {
+  const rig = createRig();
+  const targets = { ...artnet(), other: artnet({ universe: 1 }).rig };
+  const send = [...on(1), ...on(1, { to: "other" })];
+  rig.load(targets, [fader("a", 2), fader("b", 2, { to: "other" }), { id: "master", send }]);
+  for (const id of ["a", "b", "master"]) {
+    rig.touch(id, 1);
+    await rig.wait(35);
+  }
+  const [first, second] = rig.sent.filter(({ bytes }) => bytes[18] === 255);
+  assert.deepEqual([second.at, second.bytes[14]], [first.at, 1]);
+});
+
 test("the control touched last wins, and a held button overrides it until released", async () => {
   const rig = rigWith([fader("a", 1), fader("b", 1), button("flash", 1)]);
   const touches = { a: 200, b: 50, flash: 1 };

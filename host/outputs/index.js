@@ -1,5 +1,6 @@
 // Turns touches into OSC, MIDI and DMX, and keeps one sender for each port or universe.
 import { EventEmitter } from "node:events";
+import { createFrameClock } from "./frameClock.js";
 import { KINDS, readUses } from "./kinds.js";
 import { createMonitor } from "./monitor.js";
 import { realSystem } from "./system.js";
@@ -20,6 +21,7 @@ function readDefinition(interfaceId, definition) {
 export function createOutputs({ hostId, name, saved, onChange, log, system = realSystem }) {
   const outputs = new EventEmitter();
   const monitor = createMonitor(system.clock);
+  const frames = createFrameClock(system.clock);
   const unclaimed = new Map(Object.entries(saved?.senders ?? {}));
   const interfaces = new Map();
   const shared = new Map();
@@ -42,6 +44,7 @@ export function createOutputs({ hostId, name, saved, onChange, log, system = rea
     const entry = { uses: [], problem: null };
     entry.sender = KINDS[target.type].open(target, {
       system,
+      frames,
       source: { id: hostId, name },
       saved: unclaimed.get(key),
       previous: old && { target: old.target, saved: shared.get(old.key).sender.save?.() },

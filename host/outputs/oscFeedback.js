@@ -66,6 +66,10 @@ function readArgs({ route, slots }, args) {
   return change;
 }
 
+// A thousand tracks may share one address, so listeners are filed by their first argument too.
+const ANY = Symbol("any first argument");
+const filedUnder = (value) => (typeof value === "string" ? value : Math.fround(Number(value)));
+
 /** Returns a function that calls `onChange(route, change)` for each send that a message matches. */
 export function matchFeedback(routes, onChange) {
   const byAddress = new Map();
@@ -73,16 +77,23 @@ export function matchFeedback(routes, onChange) {
     const { send, control } = route;
     const args = argsOf(send, control);
     // A send that carries no value hears one after its fixed arguments.
-    const listener = { route, slots: carriesValue(send) ? args : [...args, { f: "v" }] };
+    const slots = carriesValue(send) ? args : [...args, { f: "v" }];
+    const first = placeholderOf(slots[0]) ? ANY : filedUnder(Object.values(slots[0])[0]);
     for (const address of new Set([send.address, send.feedback].filter(Boolean))) {
-      if (!byAddress.has(address)) byAddress.set(address, []);
-      byAddress.get(address).push(listener);
+      if (!byAddress.has(address)) byAddress.set(address, new Map());
+      const byFirst = byAddress.get(address);
+      if (!byFirst.has(first)) byFirst.set(first, []);
+      byFirst.get(first).push({ route, slots });
     }
   }
   return ({ address, args }) => {
-    for (const listener of byAddress.get(address) ?? []) {
-      const change = readArgs(listener, args);
-      if (change) onChange(listener.route, change);
+    const byFirst = byAddress.get(address);
+    if (!byFirst || !args.length) return;
+    for (const first of [ANY, filedUnder(args[0].value)]) {
+      for (const listener of byFirst.get(first) ?? []) {
+        const change = readArgs(listener, args);
+        if (change) onChange(listener.route, change);
+      }
     }
   };
 }

@@ -51,6 +51,10 @@ test("fixed arguments tell the tracks of one address apart, at the feedback addr
   assert.equal(hears({}, send, "/get", { i: 3 }, { f: 0.5 }), undefined);
   assert.equal(hears({}, send, "/get", { s: "2" }, { f: 0.5 }), undefined);
   assert.equal(hears({}, send, "/get", { i: 2 }), undefined);
+
+  const deep = { address: "/fx", args: [{ f: 0.1 }, { s: "mix" }, { f: "v" }] };
+  assert.deepEqual(hears({}, deep, "/fx", { f: 0.1 }, { s: "mix" }, { f: 1 }), { v: 1 });
+  assert.equal(hears({}, deep, "/fx", { f: 0.1 }, { s: "time" }, { f: 1 }), undefined);
 });
 
 test("an xy control hears both axes at once, or each on its own address", () => {
