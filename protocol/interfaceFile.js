@@ -1,10 +1,7 @@
 import { DEFAULT_ASPECT, withDefaults } from "./controls.js";
 import { controlRules, overlapRule, sendRules, targetRules } from "./interfaceFileRules.js";
-import { FILE, FORMAT, SENDS, TARGETS } from "./interfaceFileSchema.js";
+import { FILE, FORMAT, MAX_PROBLEMS, SENDS, TARGETS } from "./interfaceFileSchema.js";
 import { MAX_CONTROLS } from "./limits.js";
-
-// One mistake that was pasted into every control needs no more lines than this.
-const MAX_PROBLEMS = 20;
 
 const sentence = (text) => text[0].toUpperCase() + text.slice(1);
 const valueAt = (json, path) => path.reduce((part, key) => part?.[key], json);
@@ -105,7 +102,8 @@ function* read(json) {
   }
   return {
     format: FORMAT,
-    title,
+    // It is shown on one line, in lists and in the terminal.
+    title: title.replace(/[\s\0-\x1f]+/g, " ").trim(),
     aspect,
     public: file.public ?? false,
     targets: Object.fromEntries(targets),

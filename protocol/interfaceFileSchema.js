@@ -6,6 +6,10 @@ import { OSC_ADDRESS_RULE, isOscAddress } from "./osc.js";
 
 export const FORMAT = 1;
 export const INT32 = [-(2 ** 31), 2 ** 31 - 1];
+
+/** One mistake that was pasted into every control needs no more lines than this. */
+export const MAX_PROBLEMS = 20;
+
 const FLOAT32_MAX = 3.4e38;
 
 // A touch carries the id, and must fit in a message from a phone.
@@ -28,7 +32,17 @@ function object(shape) {
   return z.strictObject(shape, { error });
 }
 
-const list = (item) => z.array(item, { error: "must be a list, in [ ]" });
+/** As z.array, which would stall a live host for seconds to list a million bad items. */
+function list(item) {
+  return rule("must be a list, in [ ]", Array.isArray).check(({ value, issues }) => {
+    for (let index = 0; index < value.length && issues.length < MAX_PROBLEMS; index++) {
+      for (const issue of item.safeParse(value[index]).error?.issues ?? []) {
+        issues.push({ ...issue, path: [index, ...issue.path] });
+      }
+    }
+  });
+}
+
 const isNumber = (value) => typeof value === "number" && Math.abs(value) <= FLOAT32_MAX;
 const isWhole = (from, to) => (value) => Number.isInteger(value) && value >= from && value <= to;
 const isText = (value) => typeof value === "string";

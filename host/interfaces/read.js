@@ -12,7 +12,6 @@ const OPTIONS = { allowTrailingComma: true };
 const START = { line: 1, column: 1 };
 
 const SYNTAX = {
-  InvalidSymbol: 'Not JSON. Keys and text go in straight double quotes, like "this"',
   InvalidNumberFormat: "Not a number that JSON can read",
   PropertyNameExpected: "A key in double quotes is missing here",
   ValueExpected: "A value is missing here",
@@ -28,6 +27,16 @@ const SYNTAX = {
   InvalidEscapeCharacter: "A backslash in text must be doubled",
   InvalidCharacter: "Text may not hold a tab or another control character",
 };
+
+/** Text that went through a web page or a word processor has characters that only look right. */
+function notJson(token) {
+  const [invisible] = /[\p{Z}\p{C}]/u.exec(token) ?? [];
+  if (!invisible) {
+    return `${token.slice(0, 30)} is not JSON. Keys and text go in straight double quotes, like "this"`;
+  }
+  const code = invisible.codePointAt(0).toString(16).toUpperCase().padStart(4, "0");
+  return `There is an invisible character here (U+${code}). Delete it, or type a plain space`;
+}
 
 class Unreadable extends Error {
   constructor(message, line, column) {
@@ -67,7 +76,8 @@ function parseJson(text) {
       throw new Unreadable(`The key ${JSON.stringify(name.slice(0, 60))} ${fault}`, line, column);
     },
     onError(code, offset, length, line, column) {
-      throw new Unreadable(SYNTAX[printParseErrorCode(code)] ?? "Not JSON", line, column);
+      const cause = SYNTAX[printParseErrorCode(code)] ?? notJson(text.substr(offset, length));
+      throw new Unreadable(cause, line, column);
     },
   };
   visit(text, visitor, OPTIONS);
