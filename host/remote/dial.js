@@ -17,7 +17,8 @@ const explain = (status) =>
 
 /**
  * One connection to the relay. Its phones and its unsent frames end with it, so nothing is carried
- * across a loss. `onEnd({ refused, reason })` is called once; `refused` means the token is no good.
+ * across a loss. `onEnd({ reason, refused, revoked })` is called once: `refused` if the relay did not
+ * take the token, and `revoked` if it took it back.
  */
 export default function dial({ server, token }, { stage, offers, onLinks, onEnd }) {
   const socket = new WebSocket(socketOrigin(server) + UPLINK_PATH, {
@@ -53,7 +54,7 @@ export default function dial({ server, token }, { stage, offers, onLinks, onEnd 
       onEnd({ code, reason }) {
         phones.forgetAll();
         onEnd({
-          refused: code === CLOSE.unauthorized,
+          revoked: code === CLOSE.unauthorized,
           reason: reason || "The connection was lost",
         });
       },

@@ -10,6 +10,10 @@ const RETRY_MS = [250, 500, 1000, 2000];
 // A 401 is almost always final, but a proxy that was set up wrongly can send one too.
 const RETRY_REFUSED_MS = 60_000;
 
+// `omdc login` and `logout` revoke the token too. That is no fault, and the host notices it by then.
+const RETRY_REVOKED_MS = 1500;
+
+const CONNECTING = { state: "connecting", problem: null };
 const REFUSED = "The relay has signed this host out. Run omdc login again.";
 
 /** A link is shown and printed, so it is rebuilt from its parts and is nothing else. */
@@ -23,7 +27,7 @@ export default async function stayConnected(host, account) {
   const { library, stage, log } = host;
   const { server, user } = account;
   const offers = await openOffers(host);
-  let status = { state: "connecting", problem: null };
+  let status = CONNECTING;
   let urls = new Map();
   let failures = 0;
   let connection;
@@ -43,8 +47,13 @@ export default async function stayConnected(host, account) {
     }
   }
 
-  function onEnd({ refused, reason }) {
+  function onEnd({ reason, refused, revoked }) {
     if (closed) return;
+    if (revoked) {
+      status = CONNECTING;
+      retryTimer = setTimeout(connect, RETRY_REVOKED_MS);
+      return;
+    }
     const problem = refused ? REFUSED : `No connection to the relay at ${server}: ${reason}`;
     const state = refused ? "refused" : "connecting";
     if (failures === 0 || state !== status.state)

@@ -32,7 +32,7 @@ export default function LinkList({ signIn }) {
           key={id}
           icon="globe"
           title={name}
-          detail={`${ownerDevice} · updated ${when(updatedAt)}`}
+          detail={`${ownerDevice}\nUpdated ${when(updatedAt)}`}
           onPress={() => router.push(linkRoute({ origin: signIn.server, linkId: id }))}
         />
       ))}

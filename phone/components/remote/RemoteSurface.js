@@ -9,6 +9,8 @@ import Screen from "../common/Screen";
 import SurfaceScreen from "../surface/SurfaceScreen";
 import Progress from "./Progress";
 
+const ADVICE = "Check that the host is running and signed in, and that both ends are online.";
+
 /** The link is resolved once, so that reconnecting takes one connection and not two. */
 export default function RemoteSurface({ signIn, linkId, onLeave }) {
   const resolve = useCallback((as) => resolveLink(as, linkId), [linkId]);
@@ -35,5 +37,5 @@ function Relayed({ signIn, url, onLeave }) {
       }),
     [session, signIn],
   );
-  return <SurfaceScreen session={session} onLeave={onLeave} />;
+  return <SurfaceScreen session={session} advice={ADVICE} onLeave={onLeave} />;
 }

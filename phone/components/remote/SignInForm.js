@@ -58,6 +58,7 @@ export default function SignInForm({ hint, suggested = "", lockedTo }) {
         placeholder="relay.example.org"
         inputMode="url"
         readOnly={Boolean(lockedTo)}
+        style={lockedTo && styles.locked}
         returnKeyType="next"
         onSubmitEditing={() => setFocus("username")}
       />
@@ -94,4 +95,5 @@ export default function SignInForm({ hint, suggested = "", lockedTo }) {
 
 const styles = StyleSheet.create({
   form: { gap: 12 },
+  locked: { opacity: 0.75 },
 });
