@@ -77,14 +77,6 @@
   }
 }
 
-/* A layer of its own, so that typing in a form does not paint every control again. */
-.pieces {
-  position: absolute;
-  inset: 0;
-  contain: strict;
-  will-change: transform;
-}
-
 .piece {
   position: absolute;
   contain: strict;

@@ -58,7 +58,7 @@ function Board({ room }) {
       onPointerDown={startDrag}
       onKeyDown={handleKey}
     >
-      <div className="pieces" aria-hidden="true">
+      <div aria-hidden="true">
         {controls.map((control) => (
           <Piece key={keyOf(control)} control={control} width={width} height={height} />
         ))}
