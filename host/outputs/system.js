@@ -32,7 +32,11 @@ export const realSystem = {
   /** Listing adapters takes milliseconds on Windows, and every universe asks each second. */
   adapters() {
     const at = performance.now();
-    if (at - adapters.at > ADAPTERS_FRESH_MS) adapters = { at, list: os.networkInterfaces() };
+    try {
+      if (at - adapters.at > ADAPTERS_FRESH_MS) adapters = { at, list: os.networkInterfaces() };
+    } catch {
+      // The system may refuse while an adapter changes, and that must not end the show.
+    }
     return adapters.list;
   },
 };

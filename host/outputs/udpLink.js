@@ -98,10 +98,10 @@ export function openLink({ host, port, listen, adapter }, system, events) {
     }
   }
 
-  function setFailure(error) {
+  function setFailure(error, noRoute = error?.code === "ENETUNREACH") {
     if (closed) return;
     const mended = failure && !error;
-    failure = error ? { error, at: clock.performance.now(), sentSince: false } : null;
+    failure = error ? { error, noRoute, at: clock.performance.now(), sentSince: false } : null;
     events.onProblem(problem());
     if (mended) events.onReady();
   }
@@ -110,7 +110,7 @@ export function openLink({ host, port, listen, adapter }, system, events) {
   function checkRoute() {
     const before = failure;
     askRoute(system, { from: from.address, address: way.address, port }, (error) => {
-      if (failure === before) setFailure(error);
+      if (failure === before) setFailure(error, true);
     });
   }
 
@@ -121,7 +121,7 @@ export function openLink({ host, port, listen, adapter }, system, events) {
     update();
     if (!way || !failure || clock.performance.now() - failure.at < MENDED_MS) return;
     if (failure.sentSince) setFailure(null);
-    else if (failure.error.code.endsWith("UNREACH")) checkRoute();
+    else if (failure.noRoute) checkRoute();
   }
 
   let timer;
