@@ -19,12 +19,15 @@ export default function Desk() {
   return (
     <div className={`page stack ${id ? "designing" : ""}`}>
       {failed && (
-        <Notice tone="red" title="The host is not running">
-          <p>
-            Phones cannot connect, and nothing is sent. Start it again with <code>omdc</code>, and
-            this page carries on by itself.
-          </p>
-        </Notice>
+        <div className={id ? "" : "away"}>
+          <Notice tone="red" title="The host is not running">
+            <p>
+              Phones cannot connect, and nothing is sent. This page carries on once it is started
+              again:
+            </p>
+            <code className="command">omdc {overview && `"${overview.folder}"`}</code>
+          </Notice>
+        </div>
       )}
       {id ? (
         <Designer id={id} entry={entry} hostAway={failed} />

@@ -27,7 +27,7 @@ export default function Header({ entry }) {
           <button disabled={!edited} onClick={discard}>
             Discard
           </button>
-          <button className="primary" disabled={!edited || draft.saving} onClick={save}>
+          <button className="primary" onClick={save}>
             Save
           </button>
         </div>

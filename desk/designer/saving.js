@@ -50,7 +50,8 @@ async function send(request) {
 
 export async function save() {
   if (getState().saving) return;
-  await send(async ({ id, file, version }) => {
+  await send(async ({ id, file, saved, version }) => {
+    if (file === saved) return toast("There is nothing new to save");
     const answer = await callHost("PUT", fileOf(id), { file, version });
     if (getState().id !== id) return;
     setState({ saved: file, version: answer.version, conflict: null, gesture: null });

@@ -24,10 +24,10 @@ export const remove = toastingFailure(async ({ id, title, devices }) => {
 export const togglePublic = toastingFailure(async (entry) => {
   const question = {
     title: `Make ${entry.title} private?`,
-    detail: "Remote phones are cut off at once, and this link never works again.",
+    detail: "Remote phones are cut off at once, and its link never works again.",
     accept: "Make private",
   };
-  if (entry.link && !(await confirm(question))) return;
+  if (entry.public && !(await confirm(question))) return;
   const { file, version } = await callHost("GET", fileOf(entry.id));
   await callHost("PUT", fileOf(entry.id), { file: { ...file, public: !entry.public }, version });
 });

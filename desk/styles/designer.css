@@ -102,7 +102,8 @@
   }
   & div {
     position: absolute;
-    inset: auto -9px -9px auto;
+    /* Mostly outside, so that a tiny control can still be dragged. */
+    inset: auto -13px -13px auto;
     width: 16px;
     height: 16px;
     border: 2px solid var(--ground);

@@ -29,14 +29,13 @@ button,
   cursor: pointer;
 
   &:hover {
-    filter: brightness(1.15);
+    opacity: 0.85;
   }
   &:active {
     opacity: 0.7;
   }
   &:disabled {
     opacity: 0.45;
-    filter: none;
     cursor: default;
   }
   &.primary {

@@ -59,8 +59,21 @@
 
 button.zoom {
   align-self: start;
+  min-width: 200px;
+  min-height: 200px;
   padding: 0;
+  background: #fff;
   cursor: zoom-in;
+}
+
+/* A camera still reads a dimmed code. */
+dialog:has(.qr)::backdrop {
+  background: var(--ground);
+}
+
+.away {
+  max-width: 560px;
+  margin: 25vh auto 0;
 }
 
 .address {

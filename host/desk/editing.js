@@ -3,6 +3,7 @@
 import { createHash } from "node:crypto";
 import { access, constants, readdir, rm } from "node:fs/promises";
 import path from "node:path";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import writeFileAtomic from "write-file-atomic";
 import { checkInterface } from "../../protocol/interfaceFile.js";
 import { FORMAT } from "../../protocol/interfaceFileSchema.js";
@@ -38,10 +39,13 @@ function jsonOf(bytes, file) {
 }
 
 /** The text to write. It is read back first, so that nothing is saved that would not load. */
-function textFor(json, oldText, file) {
+async function textFor(json, oldText, file) {
   const { problems } = checkInterface(json);
   if (problems) throw new Refusal(problems.map(({ message }) => message).join("\n"), 422);
+  // With a large interface each step takes tens of milliseconds, so touches get a turn in between.
+  await nextTurn();
   const text = reviseText(oldText, json);
+  await nextTurn();
   jsonOf(text, file);
   return text;
 }
@@ -88,7 +92,7 @@ export function createEditing({ folder, library }) {
         if (onDisk.version === version) return onDisk.bytes;
         throw new Refusal("The file was changed by something else while you were editing.", 409);
       }
-      const text = textFor(json, String(await loadUnchanged()), file);
+      const text = await textFor(json, String(await loadUnchanged()), file);
       // Renaming over a read-only file would succeed, and defeat whoever locked it for the show.
       await access(file, constants.W_OK);
       await writeFileAtomic(file, text, { tmpfileCreated: loadUnchanged });
@@ -104,7 +108,7 @@ export function createEditing({ folder, library }) {
       if (json.public) json.public = false;
       const id = newId(request.title, await readdir(folder));
       const file = path.join(folder, `${id}.json`);
-      await writeFileAtomic(file, textFor(json, oldText, file));
+      await writeFileAtomic(file, await textFor(json, oldText, file));
       await library.reload(id);
       return { id };
     }),
