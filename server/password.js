@@ -2,7 +2,13 @@ import { text } from "node:stream/consumers";
 import { read } from "read";
 import { Refusal } from "./refusal.js";
 
-const ask = (prompt) => read({ prompt, silent: true, output: process.stderr });
+const ask = (prompt) =>
+  read({ prompt, silent: true, output: process.stderr })
+    .catch(() => {
+      throw new Refusal("No password was given.");
+    })
+    // A hidden prompt hides the Enter too.
+    .finally(() => process.stderr.write("\n"));
 
 /**
  * A password from a hidden prompt, or the first line of standard input. It is never an argument,
