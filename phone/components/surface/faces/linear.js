@@ -20,7 +20,8 @@ function scale(shape, along, across, length, breadth) {
   return placer(shape)(along, across, length, breadth, marks);
 }
 
-function uprightWords({ width, height, palette: { text }, digits }) {
+/** The value at the top and the name at the foot, with the room that each `takes` from its end. */
+function uprightWords({ width, height, palette: { text }, digits }, mostLines) {
   const size = Math.floor(Math.min(clamp(width * 0.22, 9, 20), height * 0.4, width * 0.6));
   const line = lineHeightOf(size);
   const margin = Math.floor(clamp(height * 0.03, 1, 12));
@@ -33,11 +34,15 @@ function uprightWords({ width, height, palette: { text }, digits }) {
     // Too narrow for a word, so the name runs up the strip.
     const turned = { color: text, transform: [{ rotate: "-90deg" }] };
     const top = height - margin - free / 2 - line / 2;
-    return [value, nameLine((width - free) / 2, top, free, size, turned)];
+    return { words: [value, nameLine((width - free) / 2, top, free, size, turned)] };
   }
-  if (free < 6 * line) return [value, nameLine(side, height - margin - line, room, size, style)];
-  const stacked = { ...style, justifyContent: "flex-end" };
-  return [value, nameBlock(side, height - margin - 3 * line, room, 3 * line, size, stacked)];
+  const tall = clamp(Math.floor(free / line / 5), 1, mostLines) * line;
+  const top = height - margin - tall;
+  const name =
+    tall === line
+      ? nameLine(side, top, room, size, style)
+      : nameBlock(side, top, room, tall, size, { ...style, justifyContent: "flex-end" });
+  return { words: [value, name], takes: { head: margin + line, foot: margin + tall } };
 }
 
 /** The name at the left and the value at the right: on one line if there is room, or else on two. */
@@ -79,7 +84,7 @@ export function fader(shape) {
   return [
     { ...placer(shape)(cap - length, 0, length, breadth, bar, slides), backdrop: true },
     scale(shape, 0, 0, length, Math.min(breadth * 0.16, 14)),
-    ...(upright ? uprightWords(shape) : levelWords(shape)),
+    ...(upright ? uprightWords(shape, 3).words : levelWords(shape)),
   ];
 }
 
@@ -87,31 +92,31 @@ export function slider(shape) {
   const { upright, palette } = shape;
   const place = placer(shape);
   const [length, breadth] = extent(shape);
-  // With room to spare, a level slider's words go above its track, out of the thumb's way.
+  // With room to spare, the words keep out of the thumb's way: above a level track, or at the ends
+  // of an upright one.
   const header = !upright && breadth >= 28 && length > 90 ? Math.min(breadth * 0.4, 40) : 0;
+  const { words, takes } = upright ? uprightWords(shape, 2) : { words: levelWords(shape, header) };
+  const ends = length > 90 && takes;
   const lane = breadth - header;
   const middle = header + lane / 2;
-  const inset = Math.min(3, lane * 0.1);
-  const long = Math.round(clamp(length * 0.08, 5, 26));
-  const wide = Math.min(lane - 2 * inset, lane * 0.72 + 4, 72);
+  const inset = Math.min(4, lane * 0.1);
+  const start = inset + (ends ? ends.foot : 0);
+  const long = Math.round(clamp(length * 0.06, 5, 22));
+  const run = length - start - long - inset - (ends ? ends.head : 0);
+  const wide = Math.min(lane - 2 * inset, lane * 0.6 + 4, 64);
   const groove = clamp(Math.round(lane * 0.08), 2, 6);
-  const run = length - long - 2 * inset;
-  const words = upright ? uprightWords(shape) : levelWords(shape, header);
   const thumb = {
-    backgroundColor: palette.glow,
+    // Words that it must pass under can be read only on the darker shade.
+    backgroundColor: header || ends ? palette.light : palette.glow,
     borderColor: palette.light,
-    borderWidth: long > 10 ? 2 : 1,
+    borderWidth: 1,
     borderRadius: Math.min(6, long / 3),
   };
-  // An upright groove stops short of the words at its ends.
-  const clear = upright ? Math.min(clamp(breadth * 0.45, 18, 40), length * 0.3) : inset + long / 2;
+  const track = { backgroundColor: palette.edge, borderRadius: groove / 2 };
   return [
-    scale(shape, inset + long / 2, middle - wide / 4, run, wide / 2),
-    place(clear, middle - groove / 2, length - 2 * clear, groove, {
-      backgroundColor: palette.edge,
-      borderRadius: groove / 2,
-    }),
-    place(inset, middle - wide / 2, long, wide, thumb, travel(shape, run)),
+    scale(shape, start + long / 2, middle - wide / 4, run, wide / 2),
+    place(start + long / 2, middle - groove / 2, run, groove, track),
+    place(start, middle - wide / 2, long, wide, thumb, travel(shape, run)),
     ...words,
   ];
 }

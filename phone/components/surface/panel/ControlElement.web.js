@@ -14,7 +14,7 @@ const SHEET = `
 .omdc-line { white-space: pre; overflow: hidden; text-overflow: ellipsis; font-weight: 700 }
 .omdc-block { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden;
   overflow-wrap: anywhere; line-height: ${LEADING}; font-weight: 700 }
-.omdc-readout { white-space: pre; font-variant-numeric: tabular-nums }`;
+.omdc-readout { contain: size layout; white-space: pre; font-variant-numeric: tabular-nums }`;
 document.head.appendChild(document.createElement("style")).textContent = SHEET;
 
 const withUnit = (value) => (typeof value === "number" ? `${value}px` : value);
@@ -106,12 +106,8 @@ export default class ControlElement {
   }
 
   show(shown) {
-    const { control, element, sliding } = this;
-    if (sliding) {
-      const { left, top } = sliding.style;
-      const [{ translateX }, { translateY }] = styleAt(sliding.motion, control, shown).transform;
-      element.style.backgroundPosition = `${left + translateX}px ${top + translateY}px`;
-    }
+    const { control, element } = this;
+    if (this.sliding) this.#slide(shown);
     for (const part of this.moving) write(part.element, styleAt(part.motion, control, shown));
     if (isContinuous(control)) element.setAttribute("aria-valuenow", shown.v);
     else if (isPlayable(control)) {
@@ -127,6 +123,13 @@ export default class ControlElement {
     if (!this.readout) return;
     const text = readoutOf(this.control, this.shown);
     if (text !== this.text) this.readout.data = this.text = text;
+  }
+
+  #slide(shown) {
+    const { style, motion } = this.sliding;
+    const [{ translateX }, { translateY }] = styleAt(motion, this.control, shown).transform;
+    const place = `${Math.round(style.left + translateX)}px ${Math.round(style.top + translateY)}px`;
+    if (place !== this.place) this.element.style.backgroundPosition = this.place = place;
   }
 
   #rename(label) {

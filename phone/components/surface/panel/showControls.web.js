@@ -1,8 +1,9 @@
 import ControlElement from "./ControlElement.web";
 
-// New text costs a layout, which moving a bar does not, and nobody reads 60 numbers a second. So
-// when many controls move at once, their readouts take turns.
-const READOUTS_PER_FRAME = 6;
+// Any new text costs its frame a layout, which moving a bar does not, and nobody reads a thousand
+// numbers a second. So while many controls move, their readouts take turns in a few frames.
+const TURN_MS = 100;
+const READOUTS_PER_TURN = 16;
 
 /** Fills an element with a session's controls, and keeps them moving. Gives the way to stop. */
 export default function showControls(panel, placed, session) {
@@ -23,8 +24,9 @@ export default function showControls(panel, placed, session) {
   if (focused) elements.find(({ dataset }) => dataset.testid === focused)?.focus();
 
   const waiting = new Set();
-  let allowance = READOUTS_PER_FRAME;
-  let frame = null;
+  let allowance = READOUTS_PER_TURN;
+  let stirred = false;
+  let timer = null;
 
   function catchUp() {
     for (const drawn of waiting) {
@@ -35,10 +37,13 @@ export default function showControls(panel, placed, session) {
     }
   }
 
-  function onFrame() {
+  function nextTurn() {
+    // Once all is still, no figure is left behind.
+    allowance = stirred ? READOUTS_PER_TURN : Infinity;
     catchUp();
-    allowance = READOUTS_PER_FRAME;
-    frame = waiting.size ? requestAnimationFrame(onFrame) : null;
+    timer = stirred ? setTimeout(nextTurn, TURN_MS) : null;
+    allowance = Math.min(allowance, READOUTS_PER_TURN);
+    stirred = false;
   }
 
   const unwatch = session.watch((id, shown, byFinger) => {
@@ -47,12 +52,13 @@ export default function showControls(panel, placed, session) {
     drawn.show(shown);
     if (!drawn.readout) return;
     if (byFinger) return drawn.showReadout();
+    stirred = true;
     waiting.add(drawn);
-    catchUp();
-    frame ??= requestAnimationFrame(onFrame);
+    if (allowance > 0) catchUp();
+    timer ??= setTimeout(nextTurn, TURN_MS);
   });
   return () => {
     unwatch();
-    cancelAnimationFrame(frame);
+    clearTimeout(timer);
   };
 }
