@@ -83,9 +83,9 @@ export function addSetup(draft, itsMappings = isSensors(draft) ? AXES.map(firstM
 /** The name, with a number after it if a setup has it already. */
 function freeName(name) {
   const taken = new Set(useSetups.getState().setups.map((each) => each.name));
-  const stem = name.replace(/ \d+$/, "");
+  const stem = name.replace(/ \(\d+\)$/, "");
   let free = name;
-  for (let n = 2; taken.has(free); n++) free = `${stem} ${n}`;
+  for (let n = 2; taken.has(free); n++) free = `${stem} (${n})`;
   return free;
 }
 

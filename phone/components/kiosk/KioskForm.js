@@ -5,6 +5,7 @@ import * as z from "zod/mini";
 import colors from "../../assets/constants/colors";
 import text from "../../assets/styles/text";
 import useKiosk, { PIN_DIGITS, startKiosk } from "../../stores/kiosk";
+import usePreferences from "../../stores/preferences";
 import { pinningAdvice } from "../../utils/kiosk/abilities";
 import Field from "../common/Field";
 import Row from "../common/Row";
@@ -59,7 +60,13 @@ export default function KioskForm({ hosts }) {
   const { control } = form;
   const { field } = useController({ control, name: "choice" });
   const chosen = choices.find(({ key }) => key === field.value) ?? likeliest(choices);
-  const start = ({ pin }) => startKiosk({ ...chosen, pin });
+
+  function start({ pin }) {
+    // Leaving the kiosk starts the app afresh, and its owner is past the introduction.
+    usePreferences.setState({ onboarded: true });
+    return startKiosk({ ...chosen, pin });
+  }
+
   const secret = {
     control,
     secureTextEntry: true,
