@@ -10,9 +10,9 @@ const PLATFORMS = ["ios", "android"];
 
 before(() => {
   const platforms = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-  // Hermes has no compiler for Linux on Arm.
-  const options = ["--no-bytecode", "--no-minify", "--source-maps", "--output-dir", output];
-  return expo(["export", ...platforms, ...options]);
+  // Compiling proves that Hermes takes the syntax, but it has no compiler for Linux on Arm.
+  const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : [];
+  return expo(["export", ...platforms, ...bytecode, "--source-maps", "--output-dir", output]);
 });
 
 for (const platform of PLATFORMS) {
