@@ -168,6 +168,16 @@ test("a firewall's refusal stands until a send gets through", async () => {
   assert.deepEqual(rig.problems(), [null]);
 });
 
+test("a port that never drains does not keep the host from quitting", async () => {
+  const rig = createRig();
+  rig.load({ out: osc() }, [level]);
+  await rig.wait();
+  for (const socket of rig.sockets) socket.send = () => {};
+  rig.touch("level", 1);
+  await Promise.all([rig.outputs.close(), rig.wait(1000)]);
+  assert.equal(rig.sockets.size, 0);
+});
+
 test("the monitor keeps the latest of each direction, so a flood does not hide a cue", () => {
   const rig = createRig();
   rig.load({ out: osc({ listen: 7001 }) }, [level, go()]);

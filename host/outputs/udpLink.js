@@ -9,6 +9,9 @@ const CHECK_MS = 1000;
 /** Sending must stay free of errors this long to count as mended, or the reports would flap. */
 const MENDED_MS = 2000;
 
+/** The last releases get this long to leave. A blocked port must not keep the host from quitting. */
+const DRAIN_MS = 250;
+
 const CAUSES = {
   EADDRINUSE: "another program is using it",
   EACCES: "the system does not allow it",
@@ -137,7 +140,13 @@ export function openLink({ host, port, listen, adapter }, system, events) {
     async close() {
       closed = true;
       clock.clearInterval(timer);
-      if (unsent) await new Promise((resolve) => (onDrained = resolve));
+      if (unsent) {
+        await new Promise((resolve) => {
+          onDrained = resolve;
+          timer = clock.setTimeout(resolve, DRAIN_MS);
+        });
+        clock.clearTimeout(timer);
+      }
       named?.release();
       spare?.release();
     },
