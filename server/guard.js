@@ -90,6 +90,8 @@ export function guardSocket(
   socket.on("error", ({ code, message }) => {
     const tooBig = code === "WS_ERR_UNSUPPORTED_MESSAGE_LENGTH";
     close(tooBig ? CLOSE.tooBig : CLOSE.malformed, tooBig ? "A message was too large" : message);
+    // On the next tick, ws starts to read the rest and discard it, at a cost in time and memory.
+    process.nextTick(() => socket.pause());
   });
   socket.on("close", (code, reason) => {
     clearTimeout(goodbye);

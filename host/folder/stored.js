@@ -1,7 +1,7 @@
 // The host's own files, under <folder>/.omdc/.
 import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
-import writeFileAtomic from "write-file-atomic";
+import { replaceFile } from "./replaceFile.js";
 
 const FORMAT = 1;
 
@@ -17,10 +17,10 @@ export async function readStored(file, onDamaged = () => {}) {
   return undefined;
 }
 
-/** Leaves the old file or the new one, never a part. Only this user can read it. */
+/** Only this user can read what it writes. */
 export async function writeStored(file, data) {
   const text = JSON.stringify({ format: FORMAT, ...data });
   // Not recursive: if the user's folder was moved or unplugged, it must not reappear, empty.
   await mkdir(path.dirname(file)).catch(() => {});
-  await writeFileAtomic(file, text, { mode: 0o600 });
+  await replaceFile(file, text, 0o600);
 }
