@@ -123,3 +123,13 @@ for (const [way, install] of Object.entries(WAYS)) {
     });
   });
 }
+
+test("a global install from git, which npm cannot build, says what to do and leaves no dead command", async () => {
+  const target = newFolder("global");
+  const url = `git+${pathToFileURL(await copyOfCheckout())}`;
+  await assert.rejects(
+    npm(target, "install", "--global", "--prefix", target, url),
+    /Make a tarball/,
+  );
+  assert.deepEqual(globSync("**/omdc*", { cwd: target, onlyFiles: false }), []);
+});

@@ -113,6 +113,25 @@ describe("between network namespaces", needs("root", "ip", "avahi-daemon", "avah
     assert.equal(await host.stop(), 0);
   });
 
+  test("the adapter goes and returns with the same address while the computer sleeps: the host is found again", async () => {
+    venue = createVenue();
+    const host = await startHostIn(venue.computer);
+    await until(() => inMdnsGroup(venue.computer, "eth0"));
+    host.child.kill("SIGSTOP");
+    const hardware = JSON.parse(venue.computer.ip("-json", "link", "show", "eth0"))[0].address;
+    venue.computer.ip("link", "delete", "eth0");
+    const device = venue.plugIn("eth0", "192.168.7.2/24", "192.168.7.50/24");
+    venue.computer.ip("link", "set", "eth0", "address", hardware);
+    host.child.kill("SIGCONT");
+
+    const phone = startPhone(device, "ios");
+    await lists(async () => {
+      // This makes the host check itself every second, and not every ten.
+      await getJson(device, "http://192.168.7.2:8080/api/nearby");
+      return phone.hosts();
+    }, ["192.168.7.2:8080"]);
+  });
+
   test("/api/nearby lists each host once, until it quits or crashes", async () => {
     venue = createVenue();
     const { computer, phone: other } = venue;

@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import { isDeepStrictEqual } from "node:util";
 import { isLoopback } from "../../protocol/links.js";
+import { phoneAddresses } from "../web/phoneAddresses.js";
 import { sharesSubnet } from "./adapters.js";
 import { discoverableAddresses, reachableAddresses, urlAddress } from "./addresses.js";
 import { openLink } from "./link.js";
@@ -37,7 +38,7 @@ export function startDiscovery(host, { enabled }) {
         );
       },
     });
-    return { ...link, entry };
+    return { ...link, entry, addresses };
   }
 
   function followAdapters(all) {
@@ -70,7 +71,13 @@ export function startDiscovery(host, { enabled }) {
     if (performance.now() - askedAt < ASK_GAP_MS) return;
     askedAt = performance.now();
     neighbours.asked();
-    for (const link of links.values()) link.ask();
+    for (const [key, link] of links) {
+      if (!link.isDeaf()) link.ask();
+      else {
+        link.close({ goodbye: false });
+        links.set(key, open(link.entry, link.addresses));
+      }
+    }
   }
 
   followAdapters(atStart);
@@ -84,8 +91,9 @@ export function startDiscovery(host, { enabled }) {
     nearby(requestAddress) {
       ask();
       const { id, name, version, port, secure } = host;
-      const address = urlAddress(requestAddress);
-      return [{ id, name, version, secure, address, port }, ...neighbours.list(address)];
+      const reached = urlAddress(requestAddress);
+      const [{ address }] = phoneAddresses(host, [{ address: reached }]);
+      return [{ id, name, version, secure, address, port }, ...neighbours.list(reached)];
     },
     async close() {
       clearInterval(timer);

@@ -8,6 +8,7 @@ const MDNS_PORT = 5353;
 const MAX_PACKET_BYTES = 9000;
 const ANNOUNCE_AFTER_MS = [0, 1000, 3000];
 const ANSWER_GAP_MS = 250;
+const UNHEARD_QUESTIONS = 2;
 const LEGACY_TTL_SECONDS = 10;
 
 /** Advertises `records` from `entry`'s address, and calls `onHost` with each host heard there. */
@@ -17,10 +18,15 @@ export function openLink(entry, records, { onHost, onError }) {
   let joined = false;
   let resting = null;
   let askedAgain = false;
+  let unheard = 0;
 
   // Until the group is joined, a packet would leave by the default route.
   const multicast = (answers, sent) => (joined ? mdns.respond({ answers }, sent) : sent?.());
-  const ask = () => joined && mdns.query(SERVICE, "PTR");
+
+  function ask() {
+    unheard++;
+    if (joined) mdns.query(SERVICE, "PTR");
+  }
 
   /** However many ask, the network hears four answers a second at most. */
   function answerAll() {
@@ -43,6 +49,7 @@ export function openLink(entry, records, { onHost, onError }) {
   mdns.on("packet", (packet, peer) => {
     // Linux hands each socket the multicast of every adapter.
     if (!sharesSubnet(entry, peer.address) || peer.size > MAX_PACKET_BYTES) return;
+    unheard = 0;
     if (packet.type === "response") return hostsIn(packet, peer.address).forEach(onHost);
     const asked = askedFor(records, packet);
     if (!asked.length) return;
@@ -59,6 +66,8 @@ export function openLink(entry, records, { onHost, onError }) {
 
   return {
     ask,
+    /** A working socket hears its own questions. One whose adapter came and went in a sleep does not. */
+    isDeaf: () => unheard >= UNHEARD_QUESTIONS,
     async close({ goodbye }) {
       mdns.removeAllListeners("packet").removeAllListeners("networkInterface");
       [...timers, resting].forEach(clearTimeout);

@@ -1,6 +1,6 @@
 // A browser cannot use mDNS, so it asks the host that served the page what that one sees.
 import * as z from "zod/mini";
-import { isPort, parseHostname } from "../../../protocol/links";
+import { isPort, parseAddress, parseHostname } from "../../../protocol/links";
 import createTracker from "./tracker";
 
 const POLL_MS = 1500;
@@ -25,6 +25,14 @@ export function browse({ onFound, onGone, onError }) {
   let timer;
   let stopped = false;
   let complained = false;
+  let misplaced = false;
+
+  // The first is the page's own host. In a container or behind a proxy it does not know its address.
+  async function considerOwn(endpoint) {
+    if (!misplaced && (await tracker.consider([endpoint]))) return;
+    const { address, port, secure } = parseAddress(location.origin);
+    if (!stopped) misplaced = await tracker.consider([{ address, port, secure }]);
+  }
 
   async function poll() {
     tracker.recheckAll();
@@ -33,8 +41,11 @@ export function browse({ onFound, onGone, onError }) {
     try {
       const response = await fetch("/api/nearby", { signal: request.signal, cache: "no-store" });
       // A relay serves this page too. It has no such route, and nothing is near it.
-      const endpoints = nearby.safeParse(await response.json().catch(() => null)).data ?? [];
-      if (!stopped) for (const endpoint of endpoints) tracker.consider([endpoint]);
+      const [own, ...others] = nearby.safeParse(await response.json().catch(() => null)).data ?? [];
+      if (own && !stopped) {
+        considerOwn(own);
+        for (const endpoint of others) tracker.consider([endpoint]);
+      }
     } catch {
       if (!stopped && !complained) onError(NO_ANSWER);
       complained = true;

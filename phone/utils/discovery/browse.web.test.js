@@ -8,6 +8,7 @@ let stop;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  global.location = { origin: "http://stage.lan" };
   routes = {
     "/api/nearby": [host("own", 1), host("other", 2), host("dead", 3)],
     "http://127.0.0.1:1/api/host": { ...host("own"), interfaces: [] },
@@ -55,4 +56,11 @@ test("a page from a relay finds nothing, which is no error", async () => {
   routes["/api/nearby"] = { message: "Not found" };
   await look();
   expect([[...hosts], errors]).toEqual([[], []]);
+});
+
+test("a host in a container, which gives an address that is no use, is listed at the page's", async () => {
+  routes["http://stage.lan/api/host"] = routes["http://127.0.0.1:1/api/host"];
+  delete routes["http://127.0.0.1:1/api/host"];
+  await look();
+  expect([...hosts].sort()).toEqual(["other", "own"]);
 });
