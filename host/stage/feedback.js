@@ -28,7 +28,7 @@ export function createFeedbackHold(apply) {
       waiting.set(live, {
         v: v ?? earlier?.v,
         v2: v2 ?? earlier?.v2,
-        label: label?.slice(0, MAX_LABEL_LENGTH) ?? earlier?.label,
+        label: label?.slice(0, MAX_LABEL_LENGTH).toWellFormed() ?? earlier?.label,
       });
       frames.request();
     },

@@ -13,7 +13,7 @@ body { background: #1f1f1f; color: #fff; font: 14px/1.5 Inter, system-ui, sans-s
 main { max-width: 520px; margin: auto; padding: clamp(24px, 10vh, 96px) 16px 32px }
 h1 { font-size: 24px; line-height: 1.25; margin: 4px 0 8px }
 h2 { font-size: 16px; margin: 32px 0 12px }
-p, small { color: #b4b7ba; font-size: 14px }
+p, small { color: #a9afb5; font-size: 14px }
 .host { color: #64ffda; font-weight: 700 }
 ul { list-style: none; padding: 0; display: grid; gap: 8px }
 li a { display: flex; align-items: center; gap: 16px; padding: 12px 16px; border-radius: 8px; background: #272829; color: inherit; text-decoration: none }
@@ -33,15 +33,15 @@ export function notFoundPage({ hostName, id, broken, interfaces }) {
   const [heading, explanation] = broken
     ? [
         "This interface has an error",
-        `The file of ${name} does not load. The computer says where and why.`,
+        `The file of ${name} does not load. The desktop says where and why.`,
       ]
     : [
         "No such interface",
-        `This computer has nothing called ${name}. It may have been renamed or removed.`,
+        `There is nothing here called ${name}. It may have been renamed or removed.`,
       ];
   const choices = interfaces.length
     ? `<h2>Open one of these</h2><ul>${interfaces.map(card).join("")}</ul>`
-    : "<h2>Nothing to open yet</h2><p>Make an interface in the designer on the computer, then reload this page.</p>";
+    : "<h2>Nothing to open yet</h2><p>Make an interface in the designer on the desktop, then reload this page.</p>";
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -56,7 +56,7 @@ export function notFoundPage({ hostName, id, broken, interfaces }) {
 <h1>${heading}</h1>
 <p>${explanation}</p>
 ${choices}
-<a class="app" href="/">Find another computer</a>
+<a class="app" href="/">Find another desktop</a>
 </main>
 </html>`;
 }
