@@ -23,11 +23,13 @@ const nothing = () => {};
  * half imports no router, store, icon font or Reanimated.
  *
  * `interfaces` are the host's, as `{ id, title }`, and `onMenu()` is the moment to refresh them.
+ * `advice` is what to check if the first connection fails.
  * `actions` are more rows for the menu, as `{ label, run }`. `kiosk` is `{ onUnlock }`.
  */
 export default function Surface({
   session,
   title,
+  advice,
   interfaces = [],
   actions = [],
   kiosk,
@@ -74,6 +76,7 @@ export default function Surface({
         <Waiting
           snapshot={snapshot}
           title={name}
+          advice={advice}
           onRetry={session.start}
           onLeave={kiosk ? null : onLeave}
         />

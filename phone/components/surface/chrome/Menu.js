@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
 import colors from "../../../assets/constants/colors";
 import sizes from "../../../assets/constants/sizes";
 import text from "../../../assets/styles/text";
+import keepFocus from "../device/keepFocus";
 import { BAR } from "./arrange";
 
 function Item({ label, color = colors.text, ...rest }) {
@@ -23,7 +24,8 @@ function Item({ label, color = colors.text, ...rest }) {
 export default function Menu({ title, detail, actions, others, onSwitch, onLeave, onClose }) {
   const [switching, setSwitching] = useState(false);
   const card = useRef();
-  useEffect(() => card.current.focus(), [switching]);
+  useLayoutEffect(keepFocus, []);
+  useLayoutEffect(() => void card.current.focus(), [switching]);
 
   const choose = (run) => () => {
     onClose();
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     backgroundColor: colors.card,
     overflow: "hidden",
+    outlineStyle: "solid",
     outlineWidth: 0,
   },
   head: {

@@ -7,12 +7,12 @@ import Button from "../../common/Button";
 const ADVICE = "Check that the host is running, and that this device is on its network.";
 
 /** What stands where the controls will be: while the first layout is awaited, or if it has none. */
-export default function Waiting({ snapshot, title, onRetry, onLeave }) {
+export default function Waiting({ snapshot, title, advice = ADVICE, onRetry, onLeave }) {
   const { state, layout, reason, code } = snapshot;
   const failed = state === "failed";
   let heading = title ? `Opening ${title}` : "Opening the interface";
   // A close code from 4000 up is the server's own refusal, and its reason says all.
-  let detail = reason && !(code >= 4000) && ADVICE;
+  let detail = reason && !(code >= 4000) && advice;
   if (layout) {
     heading = "No controls yet";
     detail = "Add some to this interface, and they will appear here.";

@@ -1,23 +1,25 @@
 import * as ScreenOrientation from "expo-screen-orientation";
+import { Platform } from "react-native";
 
-const { Orientation, OrientationLock } = ScreenOrientation;
-
-const LOCKS = {
-  [Orientation.PORTRAIT_UP]: OrientationLock.PORTRAIT_UP,
-  [Orientation.PORTRAIT_DOWN]: OrientationLock.PORTRAIT_DOWN,
-  [Orientation.LANDSCAPE_LEFT]: OrientationLock.LANDSCAPE_LEFT,
-  [Orientation.LANDSCAPE_RIGHT]: OrientationLock.LANDSCAPE_RIGHT,
-};
+/** Android's SCREEN_ORIENTATION_LOCKED. A named side could turn a tablet upside down. */
+const AS_IT_IS = 14;
 
 export default {
   canTurn: () => true,
 
   /** Holds the screen as it is now. Rejects if the device cannot. */
   async lock() {
-    await ScreenOrientation.lockAsync(LOCKS[await ScreenOrientation.getOrientationAsync()]);
+    await ScreenOrientation.lockPlatformAsync({
+      screenOrientationConstantAndroid: AS_IT_IS,
+      screenOrientationArrayIOS: [await ScreenOrientation.getOrientationAsync()],
+    });
   },
 
-  unlock: () => ScreenOrientation.unlockAsync(),
+  // The default leaves out upside down, which only an iPad can be.
+  unlock: () =>
+    Platform.isPad
+      ? ScreenOrientation.lockAsync(ScreenOrientation.OrientationLock.ALL)
+      : ScreenOrientation.unlockAsync(),
 
   /** The app always fills the screen. */
   fullScreen: null,

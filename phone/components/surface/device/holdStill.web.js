@@ -1,6 +1,6 @@
 const STILL = `
 html, body { overflow: hidden; overscroll-behavior: none }
-* { touch-action: none; user-select: none !important; -webkit-user-select: none !important;
+:where(:not(input, textarea)) { touch-action: none; user-select: none !important; -webkit-user-select: none !important;
   -webkit-touch-callout: none; -webkit-tap-highlight-color: transparent }
 [role="dialog"] *, [role="alertdialog"] * { touch-action: pan-y }`;
 

@@ -15,22 +15,26 @@ const extent = ({ width, height, upright }) => (upright ? [height, width] : [wid
 const travel = ({ upright }, pixels) => (upright ? { y: -pixels } : { x: pixels });
 
 function scale(shape, along, across, length, breadth) {
-  if (length < 120 || extent(shape)[1] < 30) return null;
+  if (length < 200 || extent(shape)[1] < 30) return null;
   const marks = rules(shape.upright ? "bottom" : "right", length, 10, shape.palette.mark);
   return placer(shape)(along, across, length, breadth, marks);
 }
 
 /** The value at the top and the name at the foot, with the room that each `takes` from its end. */
-function uprightWords({ width, height, palette: { text }, digits }, mostLines) {
+function uprightWords({ width, height, palette: { text, window }, digits }, mostLines) {
   const size = Math.floor(Math.min(clamp(width * 0.22, 9, 20), height * 0.4, width * 0.6));
   const line = lineHeightOf(size);
   const margin = Math.floor(clamp(height * 0.03, 1, 12));
   const side = width > 40 ? 4 : 1;
   const room = width - 2 * side;
   const style = { color: text, textAlign: "center" };
-  const value = height > 3 * line && readoutLine(side, margin, room, size, digits, style);
+  // A window of its own, so that the bar's bright edge never strikes the figures through.
+  const pane = Math.min(room, Math.ceil((digits + 1) * size * FIGURE));
+  const glass = { ...style, backgroundColor: window, borderRadius: Math.floor(size / 4) };
+  const value =
+    height > 3 * line && readoutLine((width - pane) / 2, margin, pane, size, digits, glass);
   const free = height - 2 * margin - (value ? line : 0);
-  if (width < 28 && free > 2 * width) {
+  if (width < 28 && free > 1.3 * width) {
     // Too narrow for a word, so the name runs up the strip.
     const turned = { color: text, transform: [{ rotate: "-90deg" }] };
     const top = height - margin - free / 2 - line / 2;
@@ -53,7 +57,8 @@ function levelWords({ width, height, palette: { text }, digits }, header) {
   const margin = Math.floor(clamp(width * 0.05, 2, 16));
   const room = width - 2 * margin;
   const right = { color: text, textAlign: "right" };
-  const beside = width >= 10 * size ? Math.ceil((digits + 0.5) * size * FIGURE) : 0;
+  const long = width >= 10 * size && (header || width > 2 * height);
+  const beside = long ? Math.ceil((digits + 0.5) * size * FIGURE) : 0;
   if (!beside && height > 2 * line + 4) {
     const edge = Math.min(margin, (height - 2 * line) / 2);
     return [

@@ -38,6 +38,7 @@ export default function paletteOf(color) {
     light: css(light),
     soft: css(mix(light, WHITE, 0.35)),
     mark: `rgba(${light.join(", ")}, 0.22)`,
+    window: `rgba(${WELL.join(", ")}, 0.85)`,
     text: css(WHITE),
     ink: "rgb(10, 11, 12)",
   };

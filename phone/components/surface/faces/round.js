@@ -28,9 +28,9 @@ export function xy({ width, height, palette, digits }) {
     box(0, height - inset - 1, width, 2, hair, up),
     spot(puck, ring),
     puck > 20 && spot(puck / 4, { backgroundColor: palette.light }),
-    nameLine(margin, foot, room, size, { color: palette.text }),
+    nameLine(margin, margin, room, size, { color: palette.text }),
     height > 4 * size &&
-      readoutLine(margin, margin, room, size, digits, { color: palette.text, textAlign: "right" }),
+      readoutLine(margin, foot, room, size, digits, { color: palette.text, textAlign: "right" }),
   ];
 }
 
