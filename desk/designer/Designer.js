@@ -11,7 +11,7 @@ import Toolbar from "./Toolbar";
 function handleShortcut(event) {
   const plain = (event.ctrlKey || event.metaKey) && !event.shiftKey && !event.altKey;
   const action = plain && { s: save, z: undo }[event.key];
-  if (!action || !useDraft.getState().file || document.querySelector("dialog")) return;
+  if (!action || !useDraft.getState().file || document.querySelector("dialog[open]")) return;
   event.preventDefault();
   action();
 }

@@ -14,6 +14,5 @@ export function setIn(value, [key, ...rest], next) {
   return copy;
 }
 
-export const startsWith = (path, head) => head.every((key, depth) => path[depth] === key);
-
-export const samePath = (a, b) => a.length === b.length && startsWith(a, b);
+export const samePath = (a, b) =>
+  a.length === b.length && a.every((key, depth) => key === b[depth]);
