@@ -3,9 +3,7 @@ import { idInPath } from "../protocol/links.js";
 
 export const PUBLISH = "#/";
 
-export const designerLink = (id) => `#/design/${encodeURIComponent(id)}`;
-
-export const openDesigner = (id) => location.assign(designerLink(id));
+export const openDesigner = (id) => location.assign(`#/design/${encodeURIComponent(id)}`);
 
 const idInLink = () => idInPath("design", location.hash.slice(1));
 

@@ -4,10 +4,10 @@ import { createHash } from "node:crypto";
 import { access, constants, readdir, rm } from "node:fs/promises";
 import path from "node:path";
 import { setImmediate as nextTurn } from "node:timers/promises";
-import writeFileAtomic from "write-file-atomic";
 import { checkInterface } from "../../protocol/interfaceFile.js";
 import { FORMAT } from "../../protocol/interfaceFileSchema.js";
 import { Refusal } from "../../server/refusal.js";
+import { replaceFile } from "../folder/replaceFile.js";
 import { readInterfaceBytes } from "../interfaces/files.js";
 import { describeProblems, readInterface } from "../interfaces/read.js";
 import { newId } from "./newId.js";
@@ -95,7 +95,9 @@ export function createEditing({ folder, library }) {
       const text = await textFor(json, String(await loadUnchanged()), file);
       // Renaming over a read-only file would succeed, and defeat whoever locked it for the show.
       await access(file, constants.W_OK);
-      await writeFileAtomic(file, text, { tmpfileCreated: loadUnchanged });
+      // Again, since making the text took time.
+      await loadUnchanged();
+      await replaceFile(file, text);
       await library.reload(id);
       return { version: versionOf(text) };
     }),
@@ -108,7 +110,7 @@ export function createEditing({ folder, library }) {
       if (json.public) json.public = false;
       const id = newId(request.title, await readdir(folder));
       const file = path.join(folder, `${id}.json`);
-      await writeFileAtomic(file, await textFor(json, oldText, file));
+      await replaceFile(file, await textFor(json, oldText, file));
       await library.reload(id);
       return { id };
     }),
