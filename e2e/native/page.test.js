@@ -17,6 +17,8 @@ test(
 
     const { data } = PNG.sync.read(await page.screenshot());
     assert.deepEqual([...new Set(data)], [0x1f, 0xff]);
+    // While it routes requests, Playwright aborts those for a favicon.
+    await page.unrouteAll();
     const widths = await page.locator("link[rel$=icon]").evaluateAll((links) =>
       Promise.all(
         links.map(async ({ href }) => {
