@@ -9,6 +9,7 @@ import LinkList from "../../components/remote/LinkList";
 import PasteLink from "../../components/remote/PasteLink";
 import SignInForm from "../../components/remote/SignInForm";
 import useCurrentSignIn from "../../hooks/useCurrentSignIn";
+import useAccount from "../../stores/account";
 import { toast } from "../../stores/overlays";
 import { serverName } from "../../utils/remote/backend";
 import linkRoute from "../../utils/remote/linkRoute";
@@ -17,6 +18,8 @@ import { signOut } from "../../utils/remote/signIn";
 
 export default function Remote() {
   const signIn = useCurrentSignIn();
+  // The form's key, so that deleting the saved server and name empties it too.
+  const lastServer = useAccount((account) => account.server);
   const { link } = useLocalSearchParams();
   const navigation = useNavigation();
 
@@ -42,6 +45,7 @@ export default function Remote() {
       )}
       {signIn === null && (
         <SignInForm
+          key={lastServer}
           hint="Only links over the internet need an account. Whoever runs the relay gives you one."
           suggested={servingRelay}
         />
