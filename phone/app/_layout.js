@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { useRouteNode } from "expo-router/build/Route";
 import * as SplashScreen from "expo-splash-screen";
@@ -23,6 +24,8 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: colors.ground, card: colors.ground },
 };
 
+export { default as ErrorBoundary } from "../components/connect/Crashed";
+
 SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
@@ -38,11 +41,13 @@ export default function RootLayout() {
 
   return (
     <GestureHandlerRootView style={styles.root}>
+      {/* Without it, the library leaves the bar as the last surface had it: hidden. */}
+      <NavigationBar hidden={false} />
+      <StatusBar style="light" />
       <ThemeProvider value={THEME}>
         <Routes />
       </ThemeProvider>
       <Overlays />
-      <StatusBar style="light" />
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useLocalSearchParams } from "expo-router";
 import { useForm } from "react-hook-form";
 import { ActivityIndicator, Keyboard, Text } from "react-native";
 import colors from "../../assets/constants/colors";
@@ -9,12 +8,13 @@ import Field from "../../components/common/Field";
 import Screen from "../../components/common/Screen";
 import Advice from "../../components/connect/Advice";
 import useConnector from "../../hooks/useConnector";
+import useExactParams from "../../hooks/useExactParams";
 import usePreferences from "../../stores/preferences";
 import { backToConnect, openRemote } from "../../utils/connect/routes";
 import { addressForm } from "../../utils/connect/typedAddress";
 
 export default function EnterAddress() {
-  const { url = "" } = useLocalSearchParams();
+  const { url = "" } = useExactParams();
   const defaultPort = usePreferences((preferences) => preferences.defaultPort);
   const { busy, advice, connect } = useConnector("typed");
   const { control, handleSubmit, setValue } = useForm({

@@ -1,4 +1,4 @@
-import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import { useCallback, useMemo } from "react";
 import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
 import colors from "../../assets/constants/colors";
@@ -7,13 +7,14 @@ import Button from "../../components/common/Button";
 import Screen from "../../components/common/Screen";
 import Advice from "../../components/connect/Advice";
 import useConnector from "../../hooks/useConnector";
+import useExactParams from "../../hooks/useExactParams";
 import { toast } from "../../stores/overlays";
 import { shownAddress } from "../../utils/connect/advice";
 import { NOT_A_CODE, backToConnect, openRemote, readLink } from "../../utils/connect/routes";
 
 /** Where a scanned code or a link is tried. */
 export default function Open() {
-  const url = String(useLocalSearchParams().url);
+  const url = String(useExactParams().url);
   const link = useMemo(() => readLink(url), [url]);
   const { advice, connect } = useConnector("qr");
 

@@ -1,13 +1,14 @@
-import { Redirect, router, useLocalSearchParams } from "expo-router";
+import { Redirect, router } from "expo-router";
 import { ATTEMPT_MS } from "../../../protocol/timing.js";
 import SurfaceScreen from "../../components/surface/SurfaceScreen";
+import useExactParams from "../../hooks/useExactParams";
 import useHostSession from "../../hooks/useHostSession";
 import useHosts, { updateRecent } from "../../stores/hosts";
 import { backToConnect } from "../../utils/connect/routes";
 import { whoIsAt } from "../../utils/hostApi";
 
 export default function HostSurfaceRoute() {
-  const params = useLocalSearchParams();
+  const params = useExactParams();
   const host = useHosts(({ hosts }) => hosts.find(({ id }) => id === params.host));
   if (!host) return <Redirect href="/connect" />;
   return <HostSurface host={host} interfaceId={params.interface} />;

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
-import SwipeableItem, { useOverlayParams } from "react-native-swipeable-item";
+// The source, as phones get anyway: in its builds, `percentOpenLeft` never moves.
+import SwipeableItem, { useOverlayParams } from "react-native-swipeable-item/src";
 import colors from "../../assets/constants/colors";
 import sizes from "../../assets/constants/sizes";
 import text from "../../assets/styles/text";
@@ -25,7 +26,9 @@ export default memo(function RecentHost(props) {
           <SlidingRow {...props} />
         </SwipeableItem>
       </View>
-      {props.lifted && <View style={[StyleSheet.absoluteFill, styles.lifted]} />}
+      {props.lifted && (
+        <View testID="host-lifted" style={[StyleSheet.absoluteFill, styles.lifted]} />
+      )}
     </View>
   );
 });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import DraggableFlatList from "react-native-draggable-flatlist";
+// The source, as phones get anyway: its builds hold worklets made for an older Reanimated.
+import DraggableFlatList from "react-native-draggable-flatlist/src";
 import sizes from "../../assets/constants/sizes";
 import { moveRecent } from "../../stores/hosts";
 import Button from "../common/Button";

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { readdirSync } from "node:fs";
 import path from "node:path";
 import { Linking } from "react-native";
 import { eraseStores, storesLoaded } from "../../stores";
@@ -13,10 +14,21 @@ jest.mock("expo-linking", () => ({
   addEventListener: (...args) => require("react-native").Linking.addEventListener(...args),
 }));
 
-export const APP_FOLDER = path.join(__dirname, "..", "..", "app");
+// It also swaps Reanimated for a mock whose shared values are not real enough to draw a control.
+jest.dontMock("react-native-reanimated");
+
+const APP_FOLDER = path.join(__dirname, "..", "..", "app");
+
+/** The path of each screen that the app has. */
+export const everyRoute = () =>
+  readdirSync(APP_FOLDER, { recursive: true })
+    .map((file) => `/${file.replaceAll(path.sep, "/")}`)
+    .filter((file) => /\/[^_+][^/]*\.js$/.test(file))
+    .map((file) => file.replace(/\/\(\w+\)|(index)?\.js$/g, ""))
+    .sort();
 
 /** For `findBy…` and `waitFor`: it only ends a test that would hang. */
-export const PATIENTLY = { timeout: 20_000 };
+export const PATIENTLY = { timeout: 9_000 };
 
 const linkListeners = new Set();
 

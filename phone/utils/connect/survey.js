@@ -122,7 +122,7 @@ export default function createSurvey() {
       browser = keepBrowsing({ onScan, onFound, onGone, onError });
     },
     stop() {
-      browser.stop();
+      browser?.stop();
       browser = null;
       timers.forEach(clearTimeout);
       timers.clear();
