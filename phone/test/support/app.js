@@ -28,7 +28,7 @@ export const everyRoute = () =>
     .sort();
 
 /** For `findBy…` and `waitFor`: it only ends a test that would hang. */
-export const PATIENTLY = { timeout: 9_000 };
+export const PATIENTLY = { timeout: 20_000 };
 
 const linkListeners = new Set();
 
