@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useEffect } from "react";
 import { Text } from "react-native";
 import { parseRemoteLink } from "../../../protocol/links.js";
@@ -9,6 +9,7 @@ import LinkList from "../../components/remote/LinkList";
 import PasteLink from "../../components/remote/PasteLink";
 import SignInForm from "../../components/remote/SignInForm";
 import useCurrentSignIn from "../../hooks/useCurrentSignIn";
+import useExactParams from "../../hooks/useExactParams";
 import useAccount from "../../stores/account";
 import { toast } from "../../stores/overlays";
 import { serverName } from "../../utils/remote/backend";
@@ -20,7 +21,7 @@ export default function Remote() {
   const signIn = useCurrentSignIn();
   // The form's key, so that deleting the saved server and name empties it too.
   const lastServer = useAccount((account) => account.server);
-  const { link } = useLocalSearchParams();
+  const { link } = useExactParams();
   const navigation = useNavigation();
 
   useEffect(() => {

@@ -1,0 +1,11 @@
+// A double of expo-secure-store, with its rule on keys.
+export const items = new Map();
+
+function checked(key) {
+  if (!/^[\w.-]+$/.test(key)) throw new Error("Invalid key provided to SecureStore");
+  return key;
+}
+
+export const getItemAsync = jest.fn(async (key) => items.get(checked(key)) ?? null);
+export const setItemAsync = async (key, value) => void items.set(checked(key), value);
+export const deleteItemAsync = async (key) => void items.delete(checked(key));
