@@ -5,6 +5,9 @@ import systemClock from "../session/clock.js";
 /** Failures that follow each other within this time are one outage, and are reported once. */
 const OUTAGE_GAP_MS = 5000;
 
+/** The end of a wait is timed afresh, so that an answer held up by our own JavaScript gets through. */
+const LAST_CALL_MS = 250;
+
 /**
  * Sends OSC to one target through react-native-udp's sockets, which `createSocket()` makes.
  * Everything asked of it happens in order and one at a time: Android may swap two packets in
@@ -12,7 +15,13 @@ const OUTAGE_GAP_MS = 5000;
  *
  * `key` names the control or axis that a message belongs to.
  */
-export default function createOscSender({ createSocket, host, port, onFailure, clock = systemClock }) {
+export default function createOscSender({
+  createSocket,
+  host,
+  port,
+  onFailure,
+  clock = systemClock,
+}) {
   const queue = [];
   /** By key, the waiting values that a newer one may replace without overtaking a press. */
   const replaceable = new Map();
@@ -30,10 +39,12 @@ export default function createOscSender({ createSocket, host, port, onFailure, c
   function patiently(start) {
     let timer;
     return new Promise((resolve, reject) => {
-      timer = clock.setTimeout(() => {
+      function giveUp() {
         discardSocket();
         reject(new Error("the network is not responding"));
-      }, STALE_PRESS_MS);
+      }
+      const lastCall = () => (timer = clock.setTimeout(giveUp, LAST_CALL_MS));
+      timer = clock.setTimeout(lastCall, STALE_PRESS_MS - LAST_CALL_MS);
       start((error) => (error ? reject(error) : resolve()));
     }).finally(() => clock.clearTimeout(timer));
   }
@@ -57,11 +68,14 @@ export default function createOscSender({ createSocket, host, port, onFailure, c
       // A release or a last value is a state, which is still right when late, unless it is outdated.
       if (queue.some((later) => later.key === key && !later.isPress)) return;
     }
-    await patiently((done) => socket.send(encodeOsc(message), undefined, undefined, port, host, done));
+    await patiently((done) =>
+      socket.send(encodeOsc(message), undefined, undefined, port, host, done),
+    );
   }
 
   function report({ message }) {
-    if (clock.now() - failedAt > OUTAGE_GAP_MS) onFailure(`Cannot send to ${host}:${port}: ${message}`);
+    if (clock.now() - failedAt > OUTAGE_GAP_MS)
+      onFailure(`Cannot send to ${host}:${port}: ${message}`);
     failedAt = clock.now();
   }
 

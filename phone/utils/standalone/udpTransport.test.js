@@ -128,6 +128,14 @@ test("a button does not stick when the socket dies while it is held", async () =
   expect(await received()).toEqual(["/go f 1", "/go f 0"]);
 });
 
+test("a stall of the app's own JavaScript is not taken for a dead socket", async () => {
+  await start();
+  session.grab("go");
+  time.jump(1500);
+  expect(await received()).toEqual(["/go f 1"]);
+  expect(failures).toEqual([]);
+});
+
 test("a run of failures is reported once, and a later one again", async () => {
   await start();
   udp.sendError = "Network is unreachable";
@@ -152,7 +160,10 @@ test("a toggle whose change could not be sent goes back", async () => {
 test("a socket that cannot be opened is not live, and is tried again", async () => {
   udp.bindError = "Operation not permitted";
   await start();
-  expect(session.getSnapshot()).toMatchObject({ state: "connecting", reason: "Cannot open a network socket" });
+  expect(session.getSnapshot()).toMatchObject({
+    state: "connecting",
+    reason: "Cannot open a network socket",
+  });
   udp.bindError = null;
   time.tick(500);
   await until(() => session.getSnapshot().state === "live");
