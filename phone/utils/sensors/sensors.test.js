@@ -33,7 +33,17 @@ describe("one pose reads the same on both systems", () => {
         rotation: { alpha: radians(raw[system].alpha), beta: radians(30), gamma: 0 },
       });
     });
-    const expected = { accX: 0, accY: 0.5, accZ: 0.866, gyrX: 0, gyrY: 0, gyrZ: 180, pitch: 30, roll: 0, yaw: -135 };
+    const expected = {
+      accX: 0,
+      accY: 0.5,
+      accZ: 0.866,
+      gyrX: 0,
+      gyrY: 0,
+      gyrZ: 180,
+      pitch: 30,
+      roll: 0,
+      yaw: -135,
+    };
     for (const [axis, value] of Object.entries(expected)) expect(readings[axis]).toBeCloseTo(value);
   });
 });
@@ -44,7 +54,15 @@ test("an early event without a rotation gives no reading", () => {
 
 describe("rates", () => {
   function streamed(rateHz, gaps, reading = 0) {
-    const mapping = { axis: "pitch", enabled: true, inMin: -1, inMax: 1, outMin: 0, outMax: 1, rateHz };
+    const mapping = {
+      axis: "pitch",
+      enabled: true,
+      inMin: -1,
+      inMax: 1,
+      outMin: 0,
+      outMax: 1,
+      rateHz,
+    };
     const times = [];
     let time = 0;
     const take = streamAxes([mapping], { stream: () => times.push(time) }, () => time);

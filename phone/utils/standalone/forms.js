@@ -10,10 +10,7 @@ const words = (most) => z.string().check(z.trim(), z.maxLength(most, `At most ${
 
 /** A field that `parse` turns into a value, or into null if it breaks the rule. */
 const parsed = (parse, rule, text = z.string()) =>
-  z.pipe(
-    text.check(z.refine((typed) => parse(typed) !== null, rule)),
-    z.transform(parse),
-  );
+  z.pipe(text.check(z.refine((typed) => parse(typed) !== null, rule)), z.transform(parse));
 
 function parseDecimal(typed) {
   const text = typed.replace(/^[−–]/, "-").replace(",", ".");
@@ -52,7 +49,14 @@ const target = z.pipe(
 );
 
 const control = z
-  .object({ id: z.string(), kind: z.string(), label: words(40), oscAddress, min: decimal, max: decimal })
+  .object({
+    id: z.string(),
+    kind: z.string(),
+    label: words(40),
+    oscAddress,
+    min: decimal,
+    max: decimal,
+  })
   .check(differs("min", "max", "Must differ from Min"));
 
 export const setupForm = z.pipe(

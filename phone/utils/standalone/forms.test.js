@@ -3,7 +3,15 @@ import { MAX_OWN_CONTROLS, applyEdits, nextControl } from "./controls";
 import { mappingForm, setupForm } from "./forms";
 import { TEMPLATES } from "./starters";
 
-const MAPPING = { enabled: true, oscAddress: "/tilt", inMin: "-90", inMax: "90", outMin: "0", outMax: "1", rateHz: "30" };
+const MAPPING = {
+  enabled: true,
+  oscAddress: "/tilt",
+  inMin: "-90",
+  inMax: "90",
+  outMin: "0",
+  outMax: "1",
+  rateHz: "30",
+};
 const SETUP = { name: "Mixer", host: "127.0.0.1", port: "9000", controls: [] };
 
 const firstError = (result) => result.error?.issues[0].message;
