@@ -33,8 +33,12 @@ export default function Menu({ title, detail, actions, others, onSwitch, onLeave
   };
   return (
     <View style={StyleSheet.absoluteFill}>
-      {/* On the way down: the finger that opened the menu is still to lift, and may lift here. */}
-      <Pressable aria-label="Close menu" tabIndex={-1} onPressIn={onClose} style={styles.scrim} />
+      {/* Not a Pressable: the finger that opened the menu may lift here, and a browser calls that a click. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={styles.scrim}
+      />
       <View
         ref={card}
         role="dialog"
@@ -74,7 +78,7 @@ export default function Menu({ title, detail, actions, others, onSwitch, onLeave
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim, cursor: "auto" },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   card: {
     position: "absolute",
     left: BAR,

@@ -39,7 +39,7 @@ function draw(control, { width, height }, { plated, grey }) {
   const drawing = known ? DRAWINGS[control.kind] : inert;
   return {
     style: { width: Math.max(0, width), height: Math.max(0, height), ...frame },
-    parts: Math.min(inner.width, inner.height) > 1 ? drawing(shape).filter(Boolean) : [],
+    parts: Math.min(inner.width, inner.height) >= 4 ? drawing(shape).filter(Boolean) : [],
   };
 }
 

@@ -104,9 +104,9 @@ export function slider(shape) {
   const ends = length > 90 && takes;
   const lane = breadth - header;
   const middle = header + lane / 2;
-  const inset = Math.min(4, lane * 0.1);
+  const inset = Math.min(4, lane * 0.1, length * 0.1);
   const start = inset + (ends ? ends.foot : 0);
-  const long = Math.round(clamp(length * 0.06, 5, 22));
+  const long = Math.round(clamp(length * 0.06, Math.min(5, length / 3), 22));
   const run = length - start - long - inset - (ends ? ends.head : 0);
   const wide = Math.min(lane - 2 * inset, lane * 0.6 + 4, 64);
   const groove = clamp(Math.round(lane * 0.08), 2, 6);
