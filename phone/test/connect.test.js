@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { GestureDetector, RefreshControl } from "react-native-gesture-handler";
 import { oscInterface, startHost } from "../../e2e/support/host";
 import { freePort } from "../../e2e/support/processes";
 import { SPEC_CONTROLS, startNamedServer } from "../../e2e/support/servers";
@@ -183,6 +185,19 @@ test("recent hosts can be moved and deleted with buttons alone", async () => {
   await user.press("Delete C");
   expect(recentNames()).toEqual(["B", "A"]);
   expect(cards()).toHaveLength(2);
+});
+
+test("no gesture but the drag, on the strip of grips, can take a pull from the list", async () => {
+  saveRecent(await started(startNamedServer("Desk")));
+  await renderApp("/connect");
+  await user.see("Recent hosts");
+  const list = screen.getByTestId("host-list");
+  expect(list.props.refreshControl.type).toBe(RefreshControl);
+  const pans = list.findAllByType(GestureDetector).map(({ props }) => props.gesture.config);
+  const { width } = StyleSheet.flatten(
+    screen.getByTestId("host-grip", { hidden: true }).props.style,
+  );
+  expect(pans).toMatchObject([{ hitSlop: { right: 0, width } }, { activeOffsetXStart: -20 }]);
 });
 
 test("fifty hosts are each listed once, and a double tap opens one surface", async () => {

@@ -65,6 +65,15 @@ test("a surface that has given up is live again once discovery sees its host els
   expect(mdns.isScanning()).toBe(false);
 });
 
+test("a surface that has given up retries when discovery sees its host back at the same address", async () => {
+  const first = await started(startNamedServer("Desk"));
+  await play(first);
+  await first.stop();
+  await user.seeState("failed");
+  advertise(await started(startNamedServer("Desk", { port: first.port })));
+  await user.seeLive();
+});
+
 test("a kiosk follows its host after a restart, with the recent hosts cleared", async () => {
   await savedAndGone("Desk");
   await startKiosk({ host: recents()[0], interfaceId: "show", pin: "2468" });

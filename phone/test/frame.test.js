@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { startNamedServer } from "../../e2e/support/servers";
 import { appLink } from "../../protocol/links";
 import { redirectSystemPath } from "../app/+native-intent";
+import * as Logo from "../assets/svg/Logo";
 import useHosts from "../stores/hosts";
 import useKiosk, { startKiosk } from "../stores/kiosk";
 import usePreferences from "../stores/preferences";
@@ -24,6 +25,20 @@ async function playing() {
   await soon(() => expect(server.devices()).toBe(1));
   return server;
 }
+
+test("a screen that throws offers to try again", async () => {
+  const complaint = jest.spyOn(console, "error").mockImplementation(() => {});
+  const logo = jest.spyOn(Logo, "default").mockImplementation(() => {
+    throw new Error("Out of memory");
+  });
+  await renderApp("/settings");
+  await user.press("Connect");
+  await user.see("Out of memory");
+  logo.mockRestore();
+  await user.press("Try again");
+  await user.see("Standalone");
+  complaint.mockRestore();
+});
 
 describe("onboarding", () => {
   beforeEach(() => usePreferences.setState({ onboarded: false }));

@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from "react";
-import { ScrollView, StyleSheet, Text, View, useWindowDimensions } from "react-native";
+import { useState } from "react";
+import { StyleSheet, Text, View, useWindowDimensions } from "react-native";
 import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import colors from "../../assets/constants/colors";
 import sizes from "../../assets/constants/sizes";
 import text from "../../assets/styles/text";
 import Button from "../common/Button";
+import Pager from "./Pager";
 import { DesktopPicture, FindPicture, PlayPicture } from "./pictures";
 
 const PAGES = [
@@ -36,26 +37,9 @@ export default function Introduction({ onDone }) {
     window.height * (wide ? 0.7 : 0.42),
   );
 
-  const pager = useRef(null);
   const [page, setPage] = useState(0);
   const last = page === PAGES.length - 1;
-  // A turned screen stays on its page.
-  useEffect(() => {
-    pager.current.scrollTo({ x: page * width, animated: false });
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, [width]);
-
-  function next() {
-    if (last) return onDone();
-    pager.current.scrollTo({ x: (page + 1) * width, animated: false });
-    setPage(page + 1);
-  }
-
-  function onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    // While the screen turns, the offset is in the old width.
-    if (Math.abs(layoutMeasurement.width - width) > 1) return;
-    setPage(Math.max(0, Math.min(PAGES.length - 1, Math.round(contentOffset.x / width))));
-  }
+  const next = () => (last ? onDone() : setPage(page + 1));
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -66,21 +50,12 @@ export default function Introduction({ onDone }) {
         style={styles.skip}
         onPress={onDone}
       />
-      <ScrollView
-        ref={pager}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onScroll={onScroll}
-        contentContainerStyle={styles.pages}
-      >
+      <Pager page={page} width={width} onTurn={setPage}>
         {PAGES.map(({ Picture, title, detail }, index) => (
-          <ScrollView
+          <View
             key={title}
             aria-hidden={index !== page}
-            style={{ width }}
-            contentContainerStyle={[styles.page, wide && styles.wide]}
+            style={[styles.page, wide && styles.wide, { width }]}
           >
             <Picture width={pictureWidth} />
             <View style={styles.words}>
@@ -89,9 +64,9 @@ export default function Introduction({ onDone }) {
               </Text>
               <Text style={[text.hint, styles.centred, styles.detail]}>{detail}</Text>
             </View>
-          </ScrollView>
+          </View>
         ))}
-      </ScrollView>
+      </Pager>
       <View style={[styles.foot, wide && styles.wideFoot]}>
         <View role="img" aria-label={`Page ${page + 1} of ${PAGES.length}`} style={styles.dots}>
           {PAGES.map(({ title }, index) => (
@@ -107,9 +82,7 @@ export default function Introduction({ onDone }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
   skip: { alignSelf: "flex-end", margin: 4 },
-  pages: { height: "100%" },
   page: {
-    flexGrow: 1,
     paddingHorizontal: 24,
     alignItems: "center",
     justifyContent: "center",

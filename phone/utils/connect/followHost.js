@@ -32,6 +32,7 @@ export default function followHost(record) {
     // A host that stays in sight is no news: the back-off must go on if it turns the session away.
     let sighted = null;
     return keepBrowsing({
+      onScan: () => (sighted = null),
       onFound(found) {
         if (found.id !== host.id || originOf(found) === sighted) return;
         sighted = originOf(found);

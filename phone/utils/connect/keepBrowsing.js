@@ -13,7 +13,7 @@ export default function keepBrowsing({ onScan, onFound, onGone, onError }) {
   function rescan() {
     stopScan?.();
     const browsing = usePreferences.getState().discovery && canBrowse(network);
-    onScan?.({ browsing, network });
+    onScan({ browsing, network });
     stopScan = browsing ? browse({ onFound, onGone, onError }) : null;
   }
 

@@ -14,9 +14,9 @@ function awaitLayout(endpoint, interfaceId) {
     const timer = setTimeout(() => finish(SILENT), ATTEMPT_MS);
     const link = socketTransport({ locate: () => socketUrl(endpoint, interfaceId) }).open({
       onMessage: (message) => message.t === "layout" && finish({ layout: message }),
-      // Without a code, the reason is the system's and not the server's.
+      // Without a close code, the reason is the system's and not the server's.
       onClose: ({ code, reason }) =>
-        finish(code && reason ? { cause: "declined", reason } : { cause: "refused" }),
+        finish(code >= 1000 && reason ? { cause: "declined", reason } : { cause: "refused" }),
     });
     function finish(result) {
       clearTimeout(timer);
