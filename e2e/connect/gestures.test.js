@@ -105,6 +105,8 @@ describe("the gestures of the host list", needs("chromium"), () => {
       await eventually(async () => assert.equal(await order(), expected));
       await page.getByTestId("host-lifted").waitFor({ state: "detached" });
     }
+    await card("Hall B").getByTestId("host-grip").tap();
+    await page.getByTestId("host-lifted").waitFor({ state: "detached" });
     await drag("Hall A", "Hall C", "BCADEFGHIJ");
     assert.equal(await spinner.count(), 0);
     await list.evaluate((node) => (node.scrollTop = node.scrollHeight));

@@ -7,6 +7,7 @@ import { MAX_FAILURES } from "../../protocol/timing";
 import { liveSurface } from "../components/surface/current";
 import useHosts, { clearRecents, rememberHost } from "../stores/hosts";
 import { startKiosk } from "../stores/kiosk";
+import { browse } from "../utils/discovery/browse";
 import { renderApp } from "./support/app";
 import user, { soon } from "./support/user";
 import { saveRecent, started } from "./support/venue";
@@ -133,8 +134,17 @@ describe("with the real host", () => {
     const { host, route } = await startDesk();
     advertise(host);
     await renderApp(`${route}&interface=deleted`);
-    await user.seeState("failed");
-    expect(liveSurface().getSnapshot().retryCount).toBe(MAX_FAILURES - 1);
+    await soon(() => expect(recents()[0].port).toBe(host.port));
+    await soon(() => expect(liveSurface().getSnapshot().state).toBe("failed"));
+    const givenUp = liveSurface().getSnapshot();
+    expect(givenUp.retryCount).toBe(MAX_FAILURES - 1);
+
+    // Another search makes discovery report the host again, to every listener.
+    const onFound = jest.fn();
+    const stop = browse({ onFound, onGone() {}, onError() {} });
+    await soon(() => expect(onFound).toHaveBeenCalled());
+    stop();
+    expect(liveSurface().getSnapshot()).toBe(givenUp);
   });
 
   test("after ten minutes asleep on a socket that never closed, it is live on current values", async () => {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 // The source, as phones get anyway: its builds hold worklets made for an older Reanimated.
 import DraggableFlatList from "react-native-draggable-flatlist/src";
@@ -9,13 +9,20 @@ import RecentHost, { GRIP_WIDTH } from "./RecentHost";
 import SectionTitle from "./SectionTitle";
 
 // The list's own pan would take every vertical move, the pull-down too. Kept to the strip of grips,
-// it leaves the rest alone, and there it starts sooner than any scroll can.
+// it leaves the rest alone, and there it starts sooner than a scroll, but later than a shaky tap.
 const GRIP_STRIP = { right: 0, width: GRIP_WIDTH };
-const DRAG_AFTER = 2;
+const DRAG_AFTER = 6;
 
 /** Swipe to delete and drag to reorder. "Edit" offers both as buttons, for a mouse or a screen reader. */
 export default function RecentHosts({ hosts, found, answers }) {
   const [editing, setEditing] = useState(false);
+  // The list also reports the end of a pan in the strip that began on no grip, with old indices.
+  const gripped = useRef(false);
+  function drop({ from, to }) {
+    if (gripped.current && from >= 0) moveRecent(from, to);
+    gripped.current = false;
+  }
+
   const rows = hosts.map((host, index) => ({
     host,
     index,
@@ -40,7 +47,8 @@ export default function RecentHosts({ hosts, found, answers }) {
         data={rows}
         keyExtractor={({ host }) => host.id}
         renderItem={renderRow}
-        onDragEnd={({ from, to }) => from >= 0 && moveRecent(from, to)}
+        onDragBegin={() => (gripped.current = true)}
+        onDragEnd={drop}
         scrollEnabled={false}
         initialNumToRender={rows.length}
         dragHitSlop={GRIP_STRIP}
