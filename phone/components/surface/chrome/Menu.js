@@ -33,12 +33,8 @@ export default function Menu({ title, detail, actions, others, onSwitch, onLeave
   };
   return (
     <View style={StyleSheet.absoluteFill}>
-      {/* Not a Pressable: the finger that opened the menu may lift here, and a browser calls that a click. */}
-      <View
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={styles.scrim}
-      />
+      {/* Not a Pressable: the finger that opened the menu lifts here, which a browser calls a click. */}
+      <View onPointerDown={onClose} onTouchStart={onClose} style={styles.scrim} />
       <View
         ref={card}
         role="dialog"

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import processBackgroundImage from "react-native/Libraries/StyleSheet/processBackgroundImage";
 import { KINDS, withDefaults } from "../../../../protocol/controls.js";
 import createFaces from ".";
 import { fitName } from "./lettering";
@@ -45,6 +46,17 @@ test("at any size, a face has only finite numbers and no negative lengths", () =
     const text = JSON.stringify(face, (_, value) => (Number.isNaN(value) ? "NaN" : value));
     expect(text).not.toMatch(/NaN|Infinity|null|"(width|height|fontSize|border\w+)":-/);
   });
+});
+
+test("React Native can read every gradient", () => {
+  const size = { width: 300, height: 300 };
+  const gradients = KINDS.flatMap((kind) =>
+    ["h", "v"]
+      .flatMap((orientation) => createFaces()(withDefaults({ kind, orientation }, 1), size).parts)
+      .flatMap(({ style }) => style.experimental_backgroundImage ?? []),
+  );
+  expect(gradients.length).toBeGreaterThan(8);
+  for (const gradient of gradients) expect(processBackgroundImage(gradient)).toHaveLength(1);
 });
 
 test.each([

@@ -7,7 +7,8 @@ import { clamp, fractionOf, isOn, isSwitch } from "../../../../protocol/controls
  */
 export function styleAt(motion, control, { v, v2 }) {
   "worklet";
-  if (motion.on) return isOn(control, v) ? motion.on : motion.off;
+  // A copy, since Reanimated may rewrite the colours of a style that it is given.
+  if (motion.on) return { ...(isOn(control, v) ? motion.on : motion.off) };
   const at = fractionOf(control, v);
   if (motion.arc) return { strokeDashoffset: motion.arc * (1 - at) };
   if (motion.turn) return { transform: [{ rotate: `${motion.turn * (at - 0.5)}deg` }] };

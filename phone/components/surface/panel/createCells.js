@@ -22,11 +22,12 @@ export default function createCells(session) {
     session.valueOf(id) ?? { v: value, v2: value2, label };
 
   function entryOf(control) {
-    if (!entries.has(control.id)) {
+    const { id, kind } = control;
+    if (entries.get(id)?.kind !== kind) {
       const { v, v2, label } = shownOf(control);
-      entries.set(control.id, { cell: makeMutable({ v, v2, heldBy: 0 }), label });
+      entries.set(id, { kind, cell: makeMutable({ v, v2, heldBy: 0 }), label });
     }
-    return entries.get(control.id);
+    return entries.get(id);
   }
 
   function tellRested() {
