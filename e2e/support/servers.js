@@ -60,11 +60,20 @@ export async function startSpecServer({ port, about } = {}) {
     socket.send(JSON.stringify({ t: "layout", rev: 1, controls: SPEC_CONTROLS }));
     broadcast({ t: "peers", n: live.clients.size });
   });
-  return { ...(await serve(server, port)), about, received, paths, devices: () => live.clients.size };
+  return {
+    ...(await serve(server, port)),
+    about,
+    received,
+    paths,
+    devices: () => live.clients.size,
+  };
 }
 
 /** A light host with that name, and interfaces with those titles. */
 export function startNamedServer(name, { port, titles = ["Show"] } = {}) {
   const interfaces = titles.map((title) => ({ id: title.toLowerCase(), title }));
-  return startSpecServer({ port, about: { id: `id of ${name}`, name, version: "2.2.0", interfaces } });
+  return startSpecServer({
+    port,
+    about: { id: `id of ${name}`, name, version: "2.2.0", interfaces },
+  });
 }
