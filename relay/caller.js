@@ -1,8 +1,7 @@
 import ipaddr from "ipaddr.js";
 import { parseServer } from "../protocol/remote.js";
+import { isLoopbackIp } from "../server/loopback.js";
 import { Refusal } from "../server/refusal.js";
-
-export const isLoopbackIp = (address) => ipaddr.process(address).range() === "loopback";
 
 /** One IPv6 subscriber has a whole /64 to pick addresses from. */
 function networkOf(address) {

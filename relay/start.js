@@ -1,7 +1,7 @@
 import { closeServer, createServer, listen } from "../server/http.js";
+import { isLoopbackIp } from "../server/loopback.js";
 import { Refusal } from "../server/refusal.js";
 import { readTls } from "../server/tls.js";
-import { isLoopbackIp } from "./caller.js";
 import createSwitchboard from "./live/switchboard.js";
 import createRoutes from "./routes.js";
 import createAccounts from "./storage/accounts.js";

@@ -1,8 +1,5 @@
-import ipaddr from "ipaddr.js";
 import { isLoopback } from "../../protocol/links.js";
-
-const fromThisComputer = ({ socket: { remoteAddress } }) =>
-  ipaddr.isValid(remoteAddress) && ipaddr.process(remoteAddress).range() === "loopback";
+import { isLoopbackIp } from "../../server/loopback.js";
 
 // A proxy on this computer makes every visitor a loopback peer, and often rewrites Host as well.
 const proxied = ({ headers }) =>
@@ -21,7 +18,7 @@ function fromOwnPage({ headers, socket, method }) {
 
 /** The desk edits files and shows where the outputs go, so only its own page, here, may use it. */
 export const mayUseDesk = (request) =>
-  fromThisComputer(request) &&
+  isLoopbackIp(request.socket.remoteAddress) &&
   !proxied(request) &&
   namesThisComputer(request) &&
   fromOwnPage(request);
