@@ -1,7 +1,7 @@
 import { interfaceUrl } from "../../protocol/links.js";
 import Notice from "../common/Notice";
 import Status from "../common/Status";
-import { TARGET_TYPES, counted } from "../common/words";
+import { counted } from "../common/words";
 import { openDesigner } from "../routes";
 import { duplicate, remove, togglePublic } from "./actions";
 import Address from "./Address";
@@ -78,9 +78,9 @@ function Targets({ targets }) {
   if (!targets.length) return <p className="hint">No targets, so its controls send nothing.</p>;
   return (
     <div>
-      {targets.map(({ name, type, ok, problem }) => (
+      {targets.map(({ name, aim, ok, problem }) => (
         <Status key={name} tone={ok ? "mint" : "red"} role={ok ? undefined : "alert"}>
-          {name} <span className="hint">({TARGET_TYPES[type]})</span>:{" "}
+          {name} <span className="hint">({aim})</span>:{" "}
           {ok ? "ready" : <span className="error">{problem}</span>}
         </Status>
       ))}

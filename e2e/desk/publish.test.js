@@ -103,8 +103,11 @@ describe("the publish window", needs("chromium"), () => {
     const show = { ...SHOW, targets: { ...SHOW.targets, rig } };
     const page = await desk.open(t, await hostFor(t, { interfaces: { show } }));
     const card = page.getByTestId("interface-show");
-    assert.match(await card.getByRole("alert").innerText(), /^rig \(Art-Net\): .*missing0/);
-    await card.getByText("out (OSC): ready").waitFor();
+    assert.match(
+      await card.getByRole("alert").innerText(),
+      /^rig \(Art-Net universe 0 to .*\): .*missing0/,
+    );
+    await card.getByText(/^out \(OSC to 127\.0\.0\.1:\d+\): ready$/).waitFor();
   });
 
   test("the monitor shows messages out and in, and users' text stays text", async (t) => {

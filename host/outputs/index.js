@@ -113,7 +113,8 @@ export function createOutputs({ hostId, name, saved, onChange, log, system = rea
     status: () =>
       allUses().map(({ interfaceId, name, target, key }) => {
         const { problem } = shared.get(key);
-        return { interfaceId, name, type: target.type, ok: !problem, problem };
+        const [aim] = KINDS[target.type].describeTarget(target).split("\n");
+        return { interfaceId, name, aim, ok: !problem, problem };
       }),
 
     recent: monitor.recent,

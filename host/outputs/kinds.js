@@ -2,7 +2,7 @@
 //
 //   keyOf(target)                 targets with the same key share one sender
 //   open(target, context)         the sender: { configure(uses), play(route, touch), close, save? }
-//   describeTarget(target)        in words, for `omdc check`
+//   describeTarget(target)        in words, for `omdc check`; the first line also for the desk
 //   describeSend(send, control)
 import * as artnet from "./artnet.js";
 import * as midi from "./midi.js";

@@ -138,8 +138,8 @@ test("a target with no network is reported once, holds up no other, and mends un
   await rig.wait();
   const problem = "Cannot send to 10.0.0.7:9000: no network leads there.";
   assert.deepEqual(rig.outputs.status(), [
-    { interfaceId: "show", name: "far", type: "osc", ok: false, problem },
-    { interfaceId: "show", name: "out", type: "osc", ok: true, problem: null },
+    { interfaceId: "show", name: "far", aim: "OSC to 10.0.0.7:9000", ok: false, problem },
+    { interfaceId: "show", name: "out", aim: "OSC to 127.0.0.1:9000", ok: true, problem: null },
   ]);
   for (let round = 0; round < 3; round++) {
     rig.touch("f", 1);
