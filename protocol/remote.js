@@ -2,7 +2,7 @@
 import * as z from "zod/mini";
 import { isLoopback, originOf, parseAddress } from "./links.js";
 
-export const TLS_RULE = "Must be https, since plain http would expose the password";
+const TLS_RULE = "Must be https, since plain http would expose the password";
 
 /** How long a call to a relay may take. */
 export const CALL_MS = 10_000;

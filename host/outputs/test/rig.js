@@ -6,7 +6,7 @@ import { checkInterface } from "../../../protocol/interfaceFile.js";
 import { edgeOf } from "../../../protocol/sends.js";
 import { createOutputs } from "../index.js";
 
-export const HOST_ID = "00112233-4455-4677-8899-aabbccddeeff";
+const HOST_ID = "00112233-4455-4677-8899-aabbccddeeff";
 
 export const hex = (text) => Buffer.from(text.replace(/\s/g, ""), "hex");
 const errorWith = (code) => code && Object.assign(new Error(code), { code });
