@@ -33,13 +33,16 @@ function emsOf(text) {
 const LONGEST = 1000;
 
 /**
- * `{ fontSize, lines }` for a name in a part's `room`: `{ width, height, size, wrap }`. A long name
+ * `{ fontSize, lines, cut }` for a name in a part's `room`: `{ width, height, size, wrap }`. A long name
  * wraps if it may, then shrinks, and is cut short only when it would become hard to read.
  */
 export function fitName({ width, height, size, wrap }, label) {
   const name = label.slice(0, LONGEST);
   const least = Math.min(size, clamp(Math.round(size * 0.4), LEAST_FONT + 1, 12));
-  if (!wrap) return { fontSize: clamp(Math.floor(width / (emsOf(name) || 1)), least, size) };
+  if (!wrap) {
+    const fitting = Math.floor(width / (emsOf(name) || 1));
+    return { fontSize: clamp(fitting, least, size), cut: fitting < least };
+  }
   const words = name.split(/\s+/).map(emsOf);
   const space = emsOf(" ");
   const linesAt = (fontSize) => Math.max(1, Math.floor(height / (fontSize * LEADING)));

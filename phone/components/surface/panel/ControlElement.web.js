@@ -11,7 +11,7 @@ const SHEET = `
 .omdc-control { position: absolute; contain: size layout style; font-family: ${fonts.bold.fontFamily} }
 .omdc-control[tabindex] { background-repeat: no-repeat; pointer-events: auto; cursor: pointer; outline: none }
 .omdc-control:focus-visible { outline: 2px solid white; outline-offset: -2px }
-.omdc-line { white-space: pre; overflow: hidden; text-overflow: ellipsis; font-weight: 700 }
+.omdc-line { white-space: pre; text-overflow: ellipsis; font-weight: 700 }
 .omdc-block { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden;
   overflow-wrap: anywhere; line-height: ${LEADING}; font-weight: 700 }
 .omdc-readout { contain: size layout; white-space: pre; font-variant-numeric: tabular-nums }`;
@@ -136,10 +136,12 @@ export default class ControlElement {
     this.element.setAttribute("aria-label", label || this.control.id);
     if (!this.name) return;
     const { element, room } = this.name;
-    const { fontSize, lines } = fitName(room, label);
+    const { fontSize, lines, cut } = fitName(room, label);
     element.firstChild.data = label;
     if (fontSize !== room.size || this.shown) element.style.fontSize = `${fontSize}px`;
     if (lines) element.style.webkitLineClamp = lines;
+    // A clip costs every frame something, so only a name that is too long gets one.
+    else if (cut || this.shown) element.style.overflow = cut ? "hidden" : "";
     // An empty label would leave its plate behind.
     if (!label || this.shown) element.style.visibility = label ? "" : "hidden";
   }
