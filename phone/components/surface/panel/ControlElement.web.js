@@ -8,8 +8,9 @@ import { roleOf } from "./roles";
 
 const SHEET = `
 .omdc-control, .omdc-control * { box-sizing: border-box; border: 0 solid; pointer-events: none }
-.omdc-control { position: absolute; contain: size layout style; font-family: ${fonts.bold.fontFamily} }
-.omdc-control[tabindex] { background-repeat: no-repeat; pointer-events: auto; cursor: pointer; outline: none }
+.omdc-control { position: absolute; contain: size layout style; background-repeat: no-repeat;
+  font-family: ${fonts.bold.fontFamily} }
+.omdc-control[tabindex] { pointer-events: auto; cursor: pointer; outline: none }
 .omdc-control:focus-visible { outline: 2px solid white; outline-offset: -2px }
 .omdc-line { white-space: pre; text-overflow: ellipsis; font-weight: 700 }
 .omdc-block { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden;
