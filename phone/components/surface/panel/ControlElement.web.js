@@ -129,8 +129,10 @@ export default class ControlElement {
   #slide(shown) {
     const { style, motion } = this.sliding;
     const [{ translateX }, { translateY }] = styleAt(motion, this.control, shown).transform;
-    const place = `${Math.round(style.left + translateX)}px ${Math.round(style.top + translateY)}px`;
-    if (place !== this.place) this.element.style.backgroundPosition = this.place = place;
+    const place = Math.round(motion.x ? style.left + translateX : style.top + translateY);
+    if (place === this.place) return;
+    this.place = place;
+    this.element.style[motion.x ? "backgroundPositionX" : "backgroundPositionY"] = `${place}px`;
   }
 
   #rename(label) {
