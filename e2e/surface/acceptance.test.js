@@ -6,12 +6,7 @@ import { LAN_NAME } from "../support/browser.js";
 import { needs } from "../support/needs.js";
 import { eventually } from "../support/until.js";
 import { DESK } from "./layouts.js";
-import { centreOf, dotOf, near, stages } from "./rig.js";
-
-async function colourAt({ page }, { x, y }) {
-  const { data } = PNG.sync.read(await page.screenshot({ clip: { x, y, width: 1, height: 1 } }));
-  return [...data.subarray(0, 3)];
-}
+import { centreOf, colourAt, dotOf, near, stages } from "./rig.js";
 
 const isGrey = (rgb) => Math.max(...rgb) - Math.min(...rgb) <= 2;
 

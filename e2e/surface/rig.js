@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before } from "node:test";
+import { PNG } from "pngjs";
 import { LAN_NAME, launchBrowser, openPhone, SCREENS } from "../support/browser.js";
 import { oscInterface, startHost } from "../support/host.js";
 import { startOscdump } from "../support/oscdump.js";
@@ -12,6 +13,11 @@ export const near = (actual, expected, within = 0.02) =>
 export const dotOf = ({ page }) => page.getByTestId("connection-dot");
 
 export const centreOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+
+export async function colourAt({ page }, { x, y }) {
+  const { data } = PNG.sync.read(await page.screenshot({ clip: { x, y, width: 1, height: 1 } }));
+  return [...data.subarray(0, 3)];
+}
 
 /** Holds the dot until the menu opens, and gives the way to choose from it. */
 export async function openMenu(phone) {

@@ -1,5 +1,15 @@
-// The phone's half of the Surface, against the real host. Gesture Handler's native side is played by
-// `touch` below, and Reanimated runs its worklets in place of a UI thread.
+// The phone's half of the Surface, against the real host. Reanimated runs its worklets here in place
+// of a UI thread.
+import {
+  boxOf,
+  control,
+  gestureState,
+  onGlass,
+  risen,
+  stallJavaScript,
+  tap,
+  touch,
+} from "./support/panel";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
@@ -7,11 +17,9 @@ import * as ScreenOrientation from "expo-screen-orientation";
 import dgram from "node:dgram";
 import { once } from "node:events";
 import { Profiler } from "react";
-import { BackHandler, StyleSheet } from "react-native";
+import { BackHandler } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { getAnimatedStyle } from "react-native-reanimated";
-import * as worklets from "react-native-worklets";
 import { oscInterface, startHost } from "../../e2e/support/host.js";
 import { openSession } from "../../e2e/support/session.js";
 import { DESK } from "../../e2e/surface/layouts.js";
@@ -33,52 +41,11 @@ jest.mock("expo-screen-orientation", () => ({
   lockPlatformAsync: jest.fn(async () => {}),
   unlockAsync: jest.fn(async () => {}),
 }));
-jest.mock("react-native-worklets", () => {
-  const actual = jest.requireActual("react-native-worklets");
-  return { ...actual, __esModule: true, scheduleOnRN: jest.fn(actual.scheduleOnRN) };
-});
-
 const soon = (check) => waitFor(check, { timeout: 20_000, interval: 15 });
-const control = (id) => screen.getByTestId(`control-${id}`);
-const boxOf = (id) => StyleSheet.flatten(control(id).props.style);
 const becomes = (state) =>
   soon(() =>
     expect(screen.getByTestId("connection-dot")).toHaveAccessibleName(RegExp(`^${state}`)),
   );
-
-/** How far a control's first moving part has gone, as a share of the control's height. */
-function risen(id) {
-  const [bar] = control(id).findAll(({ props }) => props.jestAnimatedStyle);
-  return -getAnimatedStyle(bar).transform[1].translateY / boxOf(id).height;
-}
-
-const onGlass = new Set();
-const gestureState = { activate: jest.fn(), end: jest.fn() };
-
-function touch(phase, finger, id, across = 0.5, down = 0.5) {
-  const { left, top, width, height } = boxOf(id);
-  const changedTouches = [{ id: finger, x: left + width * across, y: top + height * down }];
-  if (phase === "Down") onGlass.add(finger);
-  else if (phase !== "Move") onGlass.delete(finger);
-  const event = { changedTouches, numberOfTouches: onGlass.size };
-  getByGestureTestId("panel").handlers[`onTouches${phase}`](event, gestureState);
-}
-
-function tap(id, ...place) {
-  touch("Down", 9, id, ...place);
-  touch("Up", 9, id, ...place);
-}
-
-/** Holds back all that the UI thread tells the JavaScript thread. Gives the way to let it through. */
-function stallJavaScript() {
-  const { scheduleOnRN } = jest.requireActual("react-native-worklets");
-  const queue = [];
-  worklets.scheduleOnRN.mockImplementation((...call) => queue.push(call));
-  return () => {
-    worklets.scheduleOnRN.mockImplementation(scheduleOnRN);
-    for (const call of queue) scheduleOnRN(...call);
-  };
-}
 
 let receiver, host, session, heard, commits;
 // Every message here ends in a float.
@@ -102,8 +69,10 @@ async function show(props) {
       </Profiler>
     </GestureHandlerRootView>,
   );
-  // The first render is slow enough here to be taken for a silent link.
+  // The first render can be slow enough here for the host to give the link up.
+  act(() => session.start());
   await soon(() => expect(session.getSnapshot().state).toBe("live"));
+  await act(async () => {});
   await drain();
   impactAsync.mockClear();
 }

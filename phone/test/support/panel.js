@@ -1,0 +1,48 @@
+// Plays Gesture Handler's native side for a rendered Surface. Import it before the Surface.
+import { screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { getAnimatedStyle } from "react-native-reanimated";
+import * as worklets from "react-native-worklets";
+
+jest.mock("react-native-worklets", () => {
+  const actual = jest.requireActual("react-native-worklets");
+  return { ...actual, __esModule: true, scheduleOnRN: jest.fn(actual.scheduleOnRN) };
+});
+
+export const control = (id) => screen.getByTestId(`control-${id}`);
+export const boxOf = (id) => StyleSheet.flatten(control(id).props.style);
+
+/** How far a control's first moving part has gone, as a share of the control's height. */
+export function risen(id) {
+  const [bar] = control(id).findAll(({ props }) => props.jestAnimatedStyle);
+  return -getAnimatedStyle(bar).transform[1].translateY / boxOf(id).height;
+}
+
+export const onGlass = new Set();
+export const gestureState = { activate: jest.fn(), end: jest.fn() };
+
+export function touch(phase, finger, id, across = 0.5, down = 0.5) {
+  const { left, top, width, height } = boxOf(id);
+  const changedTouches = [{ id: finger, x: left + width * across, y: top + height * down }];
+  if (phase === "Down") onGlass.add(finger);
+  else if (phase !== "Move") onGlass.delete(finger);
+  const event = { changedTouches, numberOfTouches: onGlass.size };
+  getByGestureTestId("panel").handlers[`onTouches${phase}`](event, gestureState);
+}
+
+export function tap(id, ...place) {
+  touch("Down", 9, id, ...place);
+  touch("Up", 9, id, ...place);
+}
+
+/** Holds back all that the UI thread tells the JavaScript thread. Gives the way to let it through. */
+export function stallJavaScript() {
+  const { scheduleOnRN } = jest.requireActual("react-native-worklets");
+  const queue = [];
+  worklets.scheduleOnRN.mockImplementation((...call) => queue.push(call));
+  return () => {
+    worklets.scheduleOnRN.mockImplementation(scheduleOnRN);
+    for (const call of queue) scheduleOnRN(...call);
+  };
+}
