@@ -3,7 +3,10 @@ import { PORT_RULE, parseAddress, parsePort, parseRemoteLink } from "../../../pr
 
 const ENDS_IN_PORT = /:\d+($|[/?#])/;
 
-/** The address inside an `omdc://open?url=…` link, or null. */
+/**
+ * The address inside an `omdc://open?url=…` link, or null. expo-linking delivers the link, but its
+ * `parse` decodes a query twice, which breaks an interface id with `%` or `#` in it.
+ */
 export function urlInAppLink(text) {
   const [, query] = /^(?:omdc:\/)?\/+open\/?\?([^#]*)/i.exec(text.trim()) ?? [];
   return new URLSearchParams(query).get("url");
