@@ -56,7 +56,11 @@ export default function Strip({ snapshot, title, hint, rail, room, quiet, onRetr
       {title}
     </Words>
   );
-  const status = <Words style={[styles.state, { color }]}>{word}</Words>;
+  const status = (
+    <Words numberOfLines={1} style={[styles.state, { color }]}>
+      {word}
+    </Words>
+  );
   const peers = live && !quiet && <Peers count={peerCount} />;
   const retry = state === "failed" && layout && (
     <Button label="Retry" onPress={onRetry} style={styles.retry} />
@@ -96,7 +100,8 @@ const styles = StyleSheet.create({
   middle: { flex: 1, paddingHorizontal: 10 },
   below: { paddingLeft: BAR, paddingRight: 12, gap: 4 },
   column: { paddingLeft: 10, paddingRight: 2, gap: 6, alignItems: "flex-start" },
-  state: { ...fonts.bold, fontSize: 12, lineHeight: 18, letterSpacing: -0.2 },
+  // Until Inter has loaded, the system's font may be wider than the rail.
+  state: { ...fonts.bold, maxWidth: "100%", fontSize: 12, lineHeight: 18, letterSpacing: -0.2 },
   title: { ...fonts.regular, flexShrink: 1, fontSize: 14, lineHeight: 18, color: colors.text },
   small: { ...fonts.regular, fontSize: 12, lineHeight: 16, color: colors.muted },
   count: { ...fonts.bold, color: colors.text },
