@@ -2,6 +2,7 @@
 import { clamp } from "../../../../protocol/controls.js";
 import { FIGURE } from "./lettering";
 import { box, gradient, lineHeightOf, nameBlock, nameLine, readoutLine, rules } from "./parts";
+import runningUp from "./runningUp";
 
 /** A box by its place along the travel, from `min`, and across it. */
 function placer({ height, upright }) {
@@ -36,9 +37,11 @@ function uprightWords({ width, height, palette: { text, window }, digits }, most
   const free = height - 2 * margin - (value ? line : 0);
   if (width < 28 && free > 1.3 * width) {
     // Too narrow for a word, so the name runs up the strip.
-    const turned = { color: text, transform: [{ rotate: "-90deg" }] };
-    const top = height - margin - free / 2 - line / 2;
-    return { words: [value, nameLine((width - free) / 2, top, free, size, turned)] };
+    const name = nameLine(0, 0, free, size, {
+      color: text,
+      ...runningUp((width - line) / 2, height - margin - free, line, free),
+    });
+    return { words: [value, name] };
   }
   const tall = clamp(Math.floor(free / line / 5), 1, mostLines) * line;
   const top = height - margin - tall;
