@@ -2,8 +2,8 @@ import ControlElement from "./ControlElement.web";
 
 // Any new text costs its frame a layout, which moving a bar does not, and nobody reads a thousand
 // numbers a second. So while many controls move, their readouts take turns in a few frames.
-const TURN_MS = 100;
-const READOUTS_PER_TURN = 16;
+const TURN_MS = 250;
+const READOUTS_PER_TURN = 32;
 
 /** Fills an element with a session's controls, and keeps them moving. Gives the way to stop. */
 export default function showControls(panel, placed, session) {
