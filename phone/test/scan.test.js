@@ -4,7 +4,6 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { Linking, StyleSheet } from "react-native";
 import { oscInterface, startHost } from "../../e2e/support/host";
-import { needs } from "../../e2e/support/needs";
 import { freePort } from "../../e2e/support/processes";
 import { startNamedServer, startSpecServer } from "../../e2e/support/servers";
 import root from "../../scripts/root.cjs";
@@ -15,6 +14,7 @@ import { camera } from "./support/camera";
 import { setNetwork } from "./support/netinfo";
 import user, { soon } from "./support/user";
 import { started } from "./support/venue";
+import testNeeding from "./support/testNeeding";
 
 jest.mock("react-native-zeroconf", () => require("./support/zeroconf"));
 jest.mock("expo-camera/build/ExpoCameraManager", () => require("./support/camera"));
@@ -40,7 +40,7 @@ test("acceptance check 3: with the camera denied, Scan explains and offers Type 
   await arrivesAt("/address");
 });
 
-const withChromium = needs("chromium").skip ? test.skip : test;
+const withChromium = testNeeding("chromium");
 
 withChromium(
   "acceptance check 4: the host's own QR code opens its controls, each in its place",

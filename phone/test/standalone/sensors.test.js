@@ -7,6 +7,9 @@ import { Accelerometer, DeviceMotion, Gyroscope } from "../support/sensors";
 import { udp } from "../support/udp";
 import user, { soon } from "../support/user";
 import { choose, fill } from "./steps";
+import testNeeding from "../support/testNeeding";
+
+const test = testNeeding("oscdump");
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),

@@ -8,6 +8,9 @@ import { arrivesAt, renderApp, resetApp } from "../support/app";
 import { udp } from "../support/udp";
 import user, { soon } from "../support/user";
 import { fill, quit, touch } from "./steps";
+import testNeeding from "../support/testNeeding";
+
+const test = testNeeding("oscdump");
 
 let dump;
 beforeEach(async () => {

@@ -6,6 +6,9 @@ import { library, udp } from "../../test/support/udp";
 import createSession from "../session/createSession";
 import createOscSender from "./oscSender";
 import udpTransport from "./udpTransport";
+import testNeeding from "../../test/support/testNeeding";
+
+const test = testNeeding("oscdump");
 
 const control = (id, kind, rest) => ({
   ...withDefaults({ id, kind, x: 0, y: 0, w: 0.2, h: 0.2, ...rest }, 1),
